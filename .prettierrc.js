@@ -1,0 +1,22 @@
+module.exports = {
+  importOrder: [
+    '<TYPES>^node:',
+    '<TYPES>',
+    '<TYPES>^@/',
+    '<TYPES>^[.]',
+    '',
+    '<BUILTIN_MODULES>',
+    '<THIRD_PARTY_MODULES>',
+    '',
+    '^@/(context|hooks|navigation|store)',
+    '',
+    '^@/(components|screens)',
+    '',
+    '^@/',
+    '',
+    '^[.]',
+  ],
+  importOrderTypeScriptVersion: '5.0.0',
+  plugins: ['@ianvs/prettier-plugin-sort-imports'],
+  singleQuote: true,
+};

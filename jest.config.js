@@ -1,0 +1,50 @@
+const preset = require('@react-native/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@sayem314',
+  '@shopify',
+  'immer',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+];
+
+const commonOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+};
+
+const reactNativeOptions = {
+  ...commonOptions,
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
+  ],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...commonOptions,
+      displayName: 'logic',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/native/'],
+    },
+    {
+      ...reactNativeOptions,
+      displayName: 'ui',
+      testMatch: ['**/__tests__/**/*.test.tsx'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/native/'],
+    },
+  ],
+  testTimeout: 60_000,
+};
