@@ -1,6 +1,7 @@
 const preset = require('@react-native/jest-preset');
 
 const ES_MODULE_PACKAGES = [
+  '@litertjs',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
