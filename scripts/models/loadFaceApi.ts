@@ -1,0 +1,20 @@
+import { ready, setBackend } from '@tensorflow/tfjs';
+import * as faceApi from '@vladmandic/face-api/dist/face-api.node-wasm';
+
+import { getFaceApiPath } from './modelPaths';
+
+/** Resolves face-api, the reference implementation, on WebAssembly with its fastest models loaded. */
+export async function loadFaceApi(): Promise<typeof faceApi> {
+  await setBackend('wasm');
+  await ready();
+  const { faceLandmark68TinyNet, faceRecognitionNet, tinyFaceDetector } =
+    faceApi.nets;
+  for (const network of [
+    tinyFaceDetector,
+    faceLandmark68TinyNet,
+    faceRecognitionNet,
+  ]) {
+    await network.loadFromDisk(getFaceApiPath('model'));
+  }
+  return faceApi;
+}
