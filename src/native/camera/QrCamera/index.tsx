@@ -1,0 +1,27 @@
+import type { QrCameraProps } from '@/platform/camera';
+
+import { CameraPreview } from '../CameraPreview';
+import { useIsForeground } from '../useIsForeground';
+import { useQrOutput } from './useQrOutput';
+
+export function QrCamera({
+  isActive,
+  onCodeScanned,
+  onError,
+  position,
+}: QrCameraProps) {
+  const isRunning = useIsForeground() && isActive;
+  const output = useQrOutput({
+    onError,
+    onScan(text) {
+      // A result can arrive after the session has stopped.
+      if (isRunning && text) {
+        onCodeScanned(text);
+      }
+    },
+  });
+
+  return isRunning ? (
+    <CameraPreview onError={onError} output={output} position={position} />
+  ) : null;
+}
