@@ -15,6 +15,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const commonOptions = {
+  moduleNameMapper: { '^@(dev|test)/(.*)$': '<rootDir>/$1/$2' },
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
@@ -32,6 +33,21 @@ const reactNativeOptions = {
   ],
 };
 
+/** Runs the tests of src/native/ as `platform`, against mocks of the native modules. */
+function createNativeProject(platform) {
+  return {
+    ...reactNativeOptions,
+    displayName: platform,
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    testMatch: ['<rootDir>/src/native/**/__tests__/*.test.{ts,tsx}'],
+    transform: {
+      ...commonOptions.transform,
+      '\\.(tflite|wav)$': '<rootDir>/test/native/assetTransformer.cjs',
+    },
+  };
+}
+
 module.exports = {
   projects: [
     {
@@ -46,6 +62,8 @@ module.exports = {
       testMatch: ['**/__tests__/**/*.test.tsx'],
       testPathIgnorePatterns: ['/node_modules/', '/src/native/'],
     },
+    createNativeProject('android'),
+    createNativeProject('ios'),
   ],
   testTimeout: 60_000,
 };
