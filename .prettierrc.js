@@ -13,6 +13,7 @@ module.exports = {
     '^@/(components|screens)',
     '',
     '^@/',
+    '^@(dev|test)/',
     '',
     '^[.]',
   ],

@@ -9,7 +9,13 @@ module.exports = (api) => ({
     },
   ],
   plugins: [
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    [
+      'module-resolver',
+      {
+        alias: { '@': path.join(__dirname, 'src') },
+        extensions: ['.ts', '.tsx'],
+      },
+    ],
     // Required by zod 4.
     '@babel/plugin-transform-export-namespace-from',
   ],

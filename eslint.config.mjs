@@ -41,7 +41,6 @@ export default defineConfig(
       'unicorn/numeric-separators-style': 'error',
       'unicorn/prefer-array-flat-map': 'error',
       'unicorn/prefer-array-some': 'error',
-      'unicorn/prefer-at': 'error',
       'unicorn/prefer-number-properties': 'error',
       'unicorn/prefer-optional-catch-binding': 'error',
       'unicorn/prefer-string-replace-all': 'error',

@@ -9,7 +9,7 @@ const UI_LAYERS = [
 
 const DEVELOPMENT_CODE = {
   message: 'src/ must build with dev/, scripts/ and test/ deleted.',
-  regex: String.raw`^(\.\./)+(dev|scripts|test)/`,
+  regex: String.raw`^(@|(\.\./)+)(dev|scripts|test)/`,
 };
 
 const ICON_INDEX = {
