@@ -1,0 +1,12 @@
+import type { LeaveTaken } from './types';
+
+/** Returns the days of leave on each date that has any. */
+export function sumLeaveDaysByDate(
+  leaveTaken: Pick<LeaveTaken, 'date' | 'days'>[],
+): Map<string, number> {
+  const daysByDate = new Map<string, number>();
+  for (const { date, days } of leaveTaken) {
+    daysByDate.set(date, (daysByDate.get(date) ?? 0) + days);
+  }
+  return daysByDate;
+}

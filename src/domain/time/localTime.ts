@@ -1,0 +1,41 @@
+import { DateTime, IANAZone } from 'luxon';
+
+import { formatEpochDay } from './dates';
+import { DAY_MIN, HOUR_MIN, MINUTE_MS } from './units';
+
+/** Returns whole minutes since 1970-01-01 00:00 on the local clock. Seconds are dropped. */
+export function getLocalMinute(instant: number, utcOffsetMin: number): number {
+  return Math.floor(instant / MINUTE_MS) + utcOffsetMin;
+}
+
+export function getLocalEpochDay(
+  instant: number,
+  utcOffsetMin: number,
+): number {
+  return Math.floor(getLocalMinute(instant, utcOffsetMin) / DAY_MIN);
+}
+
+export function getLocalDate(instant: number, utcOffsetMin: number): string {
+  return formatEpochDay(getLocalEpochDay(instant, utcOffsetMin));
+}
+
+/** Returns the minutes after midnight of `clockTime`, which is `HH:mm`. */
+export function parseClockTime(clockTime: string): number {
+  const [hour, minute] = clockTime.split(':');
+  return Number(hour) * HOUR_MIN + Number(minute);
+}
+
+/** Returns the UTC offset of the IANA `timeZone` at `instant`. It calls `Intl`: keep it out of loops. */
+export function getUtcOffsetMin(instant: number, timeZone: string): number {
+  return Math.round(IANAZone.create(timeZone).offset(instant));
+}
+
+/** Returns the instant and the UTC offset at which clocks in `timeZone` show `clockTime` on `date`. */
+export function resolveLocalTime(
+  date: string,
+  clockTime: string,
+  timeZone: string,
+): { rawTime: number; utcOffsetMin: number } {
+  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone });
+  return { rawTime: dateTime.toMillis(), utcOffsetMin: dateTime.offset };
+}
