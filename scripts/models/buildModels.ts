@@ -36,7 +36,7 @@ const MODEL_SOURCES: ModelSource[] = [
   {
     build: convertEmbeddingModel,
     name: 'face_embedding',
-    sha256: 'ffb470668d6dccc3e0b9adfca6dafca8492f34fab334d51dd745ac8ff70058bd',
+    sha256: '04bb63ec233fa2df442e5e7ed98096b60863e25f270cab1bd9c36ace055376d7',
   },
 ];
 

@@ -27,8 +27,13 @@ const RESIDUAL_BLOCK_NAMES = [
   'conv256_down_out',
 ];
 
+function dequantizeWeight({ data, quantization }: Weight): Float32Array {
+  const { scale, zeroPoint } = quantization ?? { scale: 1, zeroPoint: 0 };
+  return Float32Array.from(data, (value) => scale * (value - zeroPoint));
+}
+
 /** Moves the output axis from last to first: HWIO becomes OHWI. */
-function moveOutputAxisFirst({ data, shape }: Weight): Weight {
+function moveOutputAxisFirst({ data, quantization, shape }: Weight): Weight {
   const [outputCount] = shape.slice(-1);
   const inputCount = data.length / outputCount;
   return {
@@ -36,33 +41,31 @@ function moveOutputAxisFirst({ data, shape }: Weight): Weight {
       const outputIndex = Math.floor(index / inputCount);
       return data[(index % inputCount) * outputCount + outputIndex];
     }),
+    quantization,
     shape: [outputCount, ...shape.slice(0, -1)],
   };
 }
 
-/** Folds the per-channel scale layer that follows convolution `name` into its filter and bias. */
-function foldScaleLayer(
+/**
+ * Returns convolution `name` and the per-channel scale layer that follows it, with
+ * that layer's offsets folded into the bias. Folding its scales into the filter
+ * would require float32 weights, which are four times the size.
+ */
+function readLayer(
   weights: Record<string, Weight>,
   name: string,
-): { bias: Weight; filter: Weight } {
-  const filter = moveOutputAxisFirst(weights[`${name}/conv/filters`]);
-  const bias = weights[`${name}/conv/bias`];
-  const scales = weights[`${name}/scale/weights`].data;
-  const offsets = weights[`${name}/scale/biases`].data;
-  const inputCount = filter.data.length / scales.length;
+): Record<'bias' | 'filter' | 'scales', Weight> {
+  const bias = dequantizeWeight(weights[`${name}/conv/bias`]);
+  const scales = dequantizeWeight(weights[`${name}/scale/weights`]);
+  const offsets = dequantizeWeight(weights[`${name}/scale/biases`]);
+  const shape = [scales.length];
   return {
     bias: {
-      data: bias.data.map(
-        (value, index) => value * scales[index] + offsets[index],
-      ),
-      shape: bias.shape,
+      data: bias.map((value, index) => value + offsets[index] / scales[index]),
+      shape,
     },
-    filter: {
-      data: filter.data.map(
-        (value, index) => value * scales[Math.floor(index / inputCount)],
-      ),
-      shape: filter.shape,
-    },
+    filter: moveOutputAxisFirst(weights[`${name}/conv/filters`]),
+    scales: { data: scales, shape },
   };
 }
 
@@ -77,12 +80,13 @@ export function convertEmbeddingModel(): Uint8Array {
     stride: number,
     activation: Activation,
   ): GraphTensor {
-    return graph.addConvolution(
+    const { bias, filter, scales } = readLayer(weights, name);
+    const convolved = graph.addConvolution(
       input,
-      foldScaleLayer(weights, name),
+      { bias, filter: graph.addDequantization(filter) },
       stride,
-      activation,
     );
+    return graph.addProduct(convolved, scales, activation);
   }
 
   function addResidualBlock(input: GraphTensor, name: string): GraphTensor {
@@ -110,10 +114,14 @@ export function convertEmbeddingModel(): Uint8Array {
     shape: [3],
   };
   const centred = graph.addSum({ shape: INPUT_SHAPE }, negatedMean, 'none');
-  const normalized = graph.addProduct(centred, {
-    data: Float32Array.of(1 / 255),
-    shape: [1],
-  });
+  const normalized = graph.addProduct(
+    centred,
+    {
+      data: Float32Array.of(1 / 255),
+      shape: [1],
+    },
+    'none',
+  );
 
   let features = addLayer(normalized, 'conv32_down', 2, 'relu');
   features = graph.addPooling(features, 'maxPool', 3);
@@ -121,7 +129,10 @@ export function convertEmbeddingModel(): Uint8Array {
     features = addResidualBlock(features, name);
   }
   features = graph.addPooling(features, 'averagePool', features.shape[1]);
-  graph.addFullyConnected(features, moveOutputAxisFirst(weights.fc));
+  graph.addFullyConnected(
+    features,
+    graph.addDequantization(moveOutputAxisFirst(weights.fc)),
+  );
 
   return serializeTflite(
     graph.operators,

@@ -2,13 +2,14 @@ import type { GraphOperator, GraphTensor } from './serializeTflite';
 
 // BuiltinOperator and BuiltinOptions values of TensorFlow Lite's schema.fbs.
 const OPERATOR_TYPES = {
-  add: { builtinCode: 0, optionsType: 11 },
-  averagePool: { builtinCode: 1, optionsType: 5 },
-  convolution: { builtinCode: 3, optionsType: 1 },
-  fullyConnected: { builtinCode: 9, optionsType: 8 },
-  maxPool: { builtinCode: 17, optionsType: 5 },
-  multiply: { builtinCode: 18, optionsType: 21 },
-  pad: { builtinCode: 34, optionsType: 22 },
+  add: { builtinCode: 0, optionsType: 11, version: 1 },
+  averagePool: { builtinCode: 1, optionsType: 5, version: 1 },
+  convolution: { builtinCode: 3, optionsType: 1, version: 1 },
+  dequantize: { builtinCode: 6, optionsType: 38, version: 2 },
+  fullyConnected: { builtinCode: 9, optionsType: 8, version: 1 },
+  maxPool: { builtinCode: 17, optionsType: 5, version: 1 },
+  multiply: { builtinCode: 18, optionsType: 21, version: 1 },
+  pad: { builtinCode: 34, optionsType: 22, version: 1 },
 };
 const ACTIVATIONS = { none: { int8: 0 }, relu: { int8: 1 } };
 const PADDINGS = { same: { int8: 0 }, valid: { int8: 1 } };
@@ -37,8 +38,21 @@ export class GraphBuilder {
     ]);
   }
 
-  addProduct(left: GraphTensor, right: GraphTensor): GraphTensor {
-    return this.addOperator('multiply', [left, right], left.shape);
+  addProduct(
+    left: GraphTensor,
+    right: GraphTensor,
+    activation: Activation,
+  ): GraphTensor {
+    return this.addOperator('multiply', [left, right], left.shape, [
+      ACTIVATIONS[activation],
+    ]);
+  }
+
+  /** The runtime converts a constant to float32 once, when it loads the model. */
+  addDequantization(constant: GraphTensor): GraphTensor {
+    return constant.quantization
+      ? this.addOperator('dequantize', [constant], constant.shape)
+      : constant;
   }
 
   /** `filter` is OHWI. Padding is SAME when `stride` is 1, and VALID otherwise. */
@@ -46,7 +60,6 @@ export class GraphBuilder {
     input: GraphTensor,
     { bias, filter }: { bias: GraphTensor; filter: GraphTensor },
     stride: number,
-    activation: Activation,
   ): GraphTensor {
     const [channelCount, filterSize] = filter.shape;
     const size =
@@ -61,7 +74,6 @@ export class GraphBuilder {
         stride === 1 ? PADDINGS.same : PADDINGS.valid,
         { int32: stride },
         { int32: stride },
-        ACTIVATIONS[activation],
       ],
     );
   }
@@ -122,7 +134,12 @@ export class GraphBuilder {
     options: GraphOperator['options'] = [],
   ): GraphTensor {
     const output = { shape: outputShape };
-    this.operators.push({ ...OPERATOR_TYPES[type], inputs, options, output });
+    this.operators.push({
+      inputs,
+      options,
+      output,
+      type: OPERATOR_TYPES[type],
+    });
     return output;
   }
 }

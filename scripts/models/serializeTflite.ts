@@ -5,23 +5,33 @@ const SCHEMA_VERSION = 3;
 const FILE_IDENTIFIER = 'TFL3';
 const FLOAT32_TYPE = 0;
 const INT32_TYPE = 2;
+const INT8_TYPE = 9;
 const BUFFER_ALIGNMENT_BYTES = 16;
 
 /** A FlatBuffers table field. Its index in the table's array is its field index. */
 type Field = { int8: number } | { int32: number } | { offset: number };
 
+const ABSENT_FIELD: Field = { offset: 0 };
+
 export interface GraphTensor {
   /** Present for constants only. */
-  data?: Float32Array | Int32Array;
+  data?: Float32Array | Int8Array | Int32Array;
+  /** An int8 element stands for `scale × (element − zeroPoint)`. */
+  quantization?: { scale: number; zeroPoint: number };
   shape: number[];
 }
 
-export interface GraphOperator {
+interface OperatorType {
   builtinCode: number;
+  optionsType: number;
+  version: number;
+}
+
+export interface GraphOperator {
   inputs: GraphTensor[];
   options: Field[];
-  optionsType: number;
   output: GraphTensor;
+  type: OperatorType;
 }
 
 function writeTable(builder: Builder, fields: Field[]): number {
@@ -59,6 +69,36 @@ function writeBuffer(builder: Builder, data: GraphTensor['data']): number {
   return writeTable(builder, [{ offset: builder.createByteVector(bytes) }]);
 }
 
+function writeQuantization(
+  builder: Builder,
+  { quantization }: GraphTensor,
+): Field {
+  if (quantization === undefined) {
+    return ABSENT_FIELD;
+  }
+  builder.startVector(4, 1, 4);
+  builder.addFloat32(quantization.scale);
+  const scales = { offset: builder.endVector() };
+  builder.startVector(8, 1, 8);
+  builder.addInt64(BigInt(Math.round(quantization.zeroPoint)));
+  const zeroPoints = { offset: builder.endVector() };
+  return {
+    offset: writeTable(builder, [
+      ABSENT_FIELD,
+      ABSENT_FIELD,
+      scales,
+      zeroPoints,
+    ]),
+  };
+}
+
+function getTensorType({ data }: GraphTensor): number {
+  if (data instanceof Int8Array) {
+    return INT8_TYPE;
+  }
+  return data instanceof Int32Array ? INT32_TYPE : FLOAT32_TYPE;
+}
+
 function writeTensor(
   builder: Builder,
   tensor: GraphTensor,
@@ -68,19 +108,21 @@ function writeTensor(
   const bufferIndex = index + 1;
   return writeTable(builder, [
     writeInt32Vector(builder, tensor.shape),
-    { int8: tensor.data instanceof Int32Array ? INT32_TYPE : FLOAT32_TYPE },
+    { int8: getTensorType(tensor) },
     { int32: bufferIndex },
     { offset: builder.createString(`tensor_${index}`) },
+    writeQuantization(builder, tensor),
   ]);
 }
 
-function writeOperatorCode(builder: Builder, builtinCode: number): number {
-  const customCode = { offset: 0 };
-  const version = { int32: 1 };
+function writeOperatorCode(
+  builder: Builder,
+  { builtinCode, version }: OperatorType,
+): number {
   return writeTable(builder, [
     { int8: builtinCode },
-    customCode,
-    version,
+    ABSENT_FIELD,
+    { int32: version },
     { int32: builtinCode },
   ]);
 }
@@ -97,9 +139,7 @@ export function serializeTflite(
   const tensors = [
     ...new Set(operators.flatMap(({ inputs, output }) => [...inputs, output])),
   ];
-  const builtinCodes = [
-    ...new Set(operators.map(({ builtinCode }) => builtinCode)),
-  ];
+  const operatorTypes = [...new Set(operators.map(({ type }) => type))];
 
   const writeTensorIndexes = (subset: GraphTensor[]) =>
     writeInt32Vector(
@@ -108,10 +148,10 @@ export function serializeTflite(
     );
   const writeOperator = (operator: GraphOperator) =>
     writeTable(builder, [
-      { int32: builtinCodes.indexOf(operator.builtinCode) },
+      { int32: operatorTypes.indexOf(operator.type) },
       writeTensorIndexes(operator.inputs),
       writeTensorIndexes([operator.output]),
-      { int8: operator.optionsType },
+      { int8: operator.type.optionsType },
       { offset: writeTable(builder, operator.options) },
     ]);
 
@@ -131,7 +171,7 @@ export function serializeTflite(
     { int32: SCHEMA_VERSION },
     writeTableVector(
       builder,
-      builtinCodes.map((code) => writeOperatorCode(builder, code)),
+      operatorTypes.map((type) => writeOperatorCode(builder, type)),
     ),
     writeTableVector(builder, [subgraph]),
     { offset: builder.createString(description) },
