@@ -1,4 +1,4 @@
-import { EMBEDDING_LENGTH, ENROLMENT_VECTOR_COUNT } from '../faceModel';
+import { EMBEDDING_LENGTH } from '../faceModel';
 import { computeMatchScore } from './score';
 import {
   averageVectors,
@@ -12,7 +12,7 @@ const MIN_MATCH_MARGIN = 0.05;
 
 interface GalleryTemplate {
   employeeId: string;
-  /** `ENROLMENT_VECTOR_COUNT` embeddings, concatenated. */
+  /** The enrolment embeddings, concatenated. */
   vectors: Float32Array;
 }
 
@@ -31,10 +31,9 @@ function computeTemplateCentroid({
   employeeId,
   vectors,
 }: GalleryTemplate): Float32Array {
-  const expectedLength = ENROLMENT_VECTOR_COUNT * EMBEDDING_LENGTH;
-  if (vectors.length !== expectedLength) {
+  if (vectors.length === 0 || vectors.length % EMBEDDING_LENGTH !== 0) {
     throw new RangeError(
-      `vectors.length of employee ${employeeId} is ${vectors.length}, expected ${expectedLength}`,
+      `vectors.length of employee ${employeeId} is ${vectors.length}, expected a positive multiple of ${EMBEDDING_LENGTH}`,
     );
   }
   return normalizeVector(
