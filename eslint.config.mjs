@@ -32,7 +32,10 @@ export default defineConfig(
       ],
       'prefer-const': 'error',
       'unicorn/catch-error-name': 'error',
-      'unicorn/consistent-function-scoping': 'error',
+      'unicorn/consistent-function-scoping': [
+        'error',
+        { checkArrowFunctions: false },
+      ],
       'unicorn/error-message': 'error',
       'unicorn/no-abusive-eslint-disable': 'error',
       'unicorn/no-typeof-undefined': 'error',

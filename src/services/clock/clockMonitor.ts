@@ -1,0 +1,40 @@
+import type { Clock } from '@/platform/clock';
+
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
+
+/** Smaller changes are drift and network time corrections. */
+const JUMP_TOLERANCE_MS = 2 * MINUTE_MS;
+
+/** A changed clock is trusted once it has held for this long. */
+const TRUST_DELAY_MS = HOUR_MS;
+
+export interface ClockMonitor {
+  /** Returns true while the wall clock disagrees with the time elapsed since it was last trusted. */
+  detectJump(): boolean;
+}
+
+export function createClockMonitor(clock: Clock): ClockMonitor {
+  const getSkewMs = () => clock.getTime() - clock.getMonotonicTime();
+  const hasSkew = (skewMs: number) =>
+    Math.abs(getSkewMs() - skewMs) <= JUMP_TOLERANCE_MS;
+
+  let trustedSkewMs = getSkewMs();
+  let jump: { detectedAt: number; skewMs: number } | null = null;
+
+  return {
+    detectJump() {
+      const monotonicTime = clock.getMonotonicTime();
+      if (!hasSkew(trustedSkewMs)) {
+        if (jump === null || !hasSkew(jump.skewMs)) {
+          jump = { detectedAt: monotonicTime, skewMs: getSkewMs() };
+        }
+        if (monotonicTime - jump.detectedAt < TRUST_DELAY_MS) {
+          return true;
+        }
+      }
+      trustedSkewMs = getSkewMs();
+      jump = null;
+      return false;
+    },
+  };
+}

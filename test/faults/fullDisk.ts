@@ -1,0 +1,8 @@
+import type { Database as SqlJsDatabase } from 'sql.js';
+
+/** Makes SQLite itself fail with "database or disk is full" as soon as a write needs another page. */
+export function limitDiskSpace(sqlite: SqlJsDatabase) {
+  sqlite.run('VACUUM');
+  // SQLite raises a limit below the current size to that size.
+  sqlite.run('PRAGMA max_page_count = 1');
+}
