@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { Button, Typography } from '@/components/atoms';
+import { ButtonRow, ErrorNotice } from '@/components/molecules';
+
+import { ModalSheet } from '../ModalSheet';
+
+interface ConfirmDialogProps {
+  cancelLabel?: string;
+  /** Shown below `message`, such as a field for a reason. */
+  children?: ReactNode;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  message: string;
+  /** The confirmed action. The dialog shows its progress and its error. */
+  mutation?: { error: unknown; isPending: boolean };
+  onCancel: () => void;
+  onConfirm: () => unknown;
+  title: string;
+}
+
+export function ConfirmDialog({
+  cancelLabel = 'Cancel',
+  children,
+  confirmLabel,
+  isDestructive = false,
+  message,
+  mutation,
+  onCancel,
+  onConfirm,
+  title,
+}: ConfirmDialogProps) {
+  const isBusy = mutation?.isPending;
+  return (
+    <ModalSheet
+      footer={
+        <ButtonRow>
+          <Button
+            isDisabled={isBusy}
+            label={cancelLabel}
+            onPress={onCancel}
+            variant="secondary"
+          />
+          <Button
+            isBusy={isBusy}
+            label={confirmLabel}
+            onPress={onConfirm}
+            variant={isDestructive ? 'danger' : 'primary'}
+          />
+        </ButtonRow>
+      }
+      onClose={isBusy ? null : onCancel}
+      title={title}
+    >
+      <Typography tone="mutedText">{message}</Typography>
+      {children}
+      <ErrorNotice error={mutation?.error} />
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './ScreenLayout';
+export * from './ScreenSurface';
