@@ -1,0 +1,5 @@
+import type { RouteParams } from './types';
+
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+export const Stack = createNativeStackNavigator<RouteParams>();

@@ -1,0 +1,12 @@
+import type { DayFlag } from '@/domain/attendance/types';
+import type { DateRange } from '@/domain/time/dates';
+
+export type AttendanceRoutes = {
+  AdminMenu: undefined;
+  /** `flags` limits the log to the unchecked days that have one of them. */
+  PunchLog:
+    { employeeId?: string; flags?: DayFlag[]; range?: DateRange } | undefined;
+  WorkDay: { date: string; employeeId: string };
+};
+
+export const attendanceScreens = { admin: null };

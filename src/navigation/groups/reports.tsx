@@ -1,0 +1,6 @@
+export type ReportRoutes = {
+  MyRecords: undefined;
+  Reports: undefined;
+};
+
+export const reportScreens = { admin: null, personal: null };
