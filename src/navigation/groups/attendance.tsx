@@ -1,6 +1,10 @@
 import type { DayFlag } from '@/domain/attendance/types';
 import type { DateRange } from '@/domain/time/dates';
 
+import { AdminMenuScreen } from '@/screens/AdminMenu';
+
+import { Stack } from '../Stack';
+
 export type AttendanceRoutes = {
   AdminMenu: undefined;
   /** `flags` limits the log to the unchecked days that have one of them. */
@@ -9,4 +13,6 @@ export type AttendanceRoutes = {
   WorkDay: { date: string; employeeId: string };
 };
 
-export const attendanceScreens = { admin: null };
+export const attendanceScreens = {
+  admin: <Stack.Screen component={AdminMenuScreen} name="AdminMenu" />,
+};
