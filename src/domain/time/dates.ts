@@ -14,8 +14,12 @@ export const ALL_DATES: DateRange = {
   startDate: '1900-01-01',
 };
 
+export const WEEK_DAY_COUNT = 7;
+
 const SATURDAY = 6;
-const WEEK_DAY_COUNT = 7;
+
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY = 4;
 
 /** Returns midnight UTC of `date`. The locale selects luxon's built-in English, which needs no `Intl`. */
 export function parseDate(date: string): DateTime {
@@ -68,10 +72,17 @@ export function getMonthRange(date: string): DateRange {
   return { endDate: addDays(addMonths(startDate, 1), -1), startDate };
 }
 
-/** Returns the week that contains `date`. `weekStartDay` is 1 for Monday to 7 for Sunday. */
+/** Returns the first date of the week that contains `date`. `weekStartDay` is 1 for Monday to 7 for Sunday. */
+export function getWeekStartDate(date: string, weekStartDay: number): string {
+  const originEpochDay = weekStartDay - EPOCH_WEEKDAY;
+  const weekIndex = Math.floor(
+    (getEpochDay(date) - originEpochDay) / WEEK_DAY_COUNT,
+  );
+  return formatEpochDay(originEpochDay + weekIndex * WEEK_DAY_COUNT);
+}
+
+/** Returns the week that contains `date`. */
 export function getWeekRange(date: string, weekStartDay: number): DateRange {
-  const dayIndex =
-    (parseDate(date).weekday - weekStartDay + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
-  const startDate = addDays(date, -dayIndex);
+  const startDate = getWeekStartDate(date, weekStartDay);
   return { endDate: addDays(startDate, WEEK_DAY_COUNT - 1), startDate };
 }
