@@ -1,9 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { useIsSetUp, useSettings } from '@/context/settings';
 import { useTheme } from '@/context/theme';
-import { useAppSelector } from '@/store';
+import { reportUserActivity } from '@/hooks/access/userActivity';
+import { useAppDispatch, useAppSelector } from '@/store';
+import { lockAdminSession, selectIsUnlocked } from '@/store/adminSession';
 
+import { AdminSessionGuard } from './AdminSessionGuard';
 import { accessScreens } from './groups/access';
 import { attendanceScreens } from './groups/attendance';
 import { backupScreens } from './groups/backup';
@@ -14,49 +18,79 @@ import { reportScreens } from './groups/reports';
 import { Stack } from './Stack';
 
 /** Admin screens exist only while the session is unlocked, so no gesture can reach them otherwise. */
-export function RootNavigator() {
+function RootStack() {
+  const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const isSetUp = useIsSetUp();
   const isPersonal = useSettings().mode === 'personal';
-  const isUnlocked = useAppSelector((state) => state.adminSession.isUnlocked);
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+
+  // Every way out of the admin area ends on the Punch screen.
+  function handleFocus(routeName: string) {
+    if (routeName === 'Punch') {
+      dispatch(lockAdminSession());
+    }
+  }
 
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenOptions={{
-          contentStyle: { backgroundColor: colors.background },
-          headerShown: false,
-        }}
-      >
-        {isSetUp ? (
-          <>
-            {punchScreens.public}
-            {accessScreens.public}
-          </>
-        ) : (
-          <>
-            {accessScreens.setup}
-            {backupScreens.setup}
-          </>
-        )}
-        {isPersonal && (
-          <>
-            {leaveScreens.personal}
-            {reportScreens.personal}
-          </>
-        )}
-        {isUnlocked && (
-          <>
-            {accessScreens.admin}
-            {attendanceScreens.admin}
-            {backupScreens.admin}
-            {employeeScreens.admin}
-            {leaveScreens.admin}
-            {punchScreens.admin}
-            {reportScreens.admin}
-          </>
-        )}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <Stack.Navigator
+      screenListeners={({ route }) => ({
+        focus: () => handleFocus(route.name),
+      })}
+      screenOptions={{
+        contentStyle: { backgroundColor: colors.background },
+        headerShown: false,
+      }}
+    >
+      {isSetUp ? (
+        <>
+          {punchScreens.public}
+          {accessScreens.public}
+        </>
+      ) : (
+        <>
+          {accessScreens.setup}
+          {backupScreens.setup}
+        </>
+      )}
+      {isPersonal && (
+        <>
+          {leaveScreens.personal}
+          {reportScreens.personal}
+        </>
+      )}
+      {isUnlocked && (
+        <>
+          {accessScreens.admin}
+          {attendanceScreens.admin}
+          {backupScreens.admin}
+          {employeeScreens.admin}
+          {leaveScreens.admin}
+          {punchScreens.admin}
+          {reportScreens.admin}
+        </>
+      )}
+    </Stack.Navigator>
   );
 }
+
+export function RootNavigator() {
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  return (
+    // These events bubble through the React tree, so they also arrive from modals.
+    <View
+      onPointerDown={reportUserActivity}
+      onTouchStart={reportUserActivity}
+      style={styles.root}
+    >
+      <NavigationContainer documentTitle={{ enabled: false }}>
+        <RootStack />
+      </NavigationContainer>
+      {isUnlocked && <AdminSessionGuard />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

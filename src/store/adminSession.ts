@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const adminSessionSlice = createSlice({
   initialState: {
-    /** True while a share sheet or file picker that the app opened is showing. */
+    /** True while a share sheet, file picker or permission prompt that the app opened is showing. */
     isSystemDialogOpen: false,
     isUnlocked: false,
   },
@@ -18,10 +18,15 @@ export const adminSessionSlice = createSlice({
       state.isSystemDialogOpen = true;
     },
     unlockAdminSession(state) {
+      // A dialog that never reported its result must not exempt the new session from locking.
+      state.isSystemDialogOpen = false;
       state.isUnlocked = true;
     },
   },
+  selectors: { selectIsUnlocked: (state) => state.isUnlocked },
 });
+
+export const { selectIsUnlocked } = adminSessionSlice.selectors;
 
 export const {
   closeSystemDialog,

@@ -1,0 +1,80 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
+import {
+  Button,
+  Card,
+  IconCircle,
+  LinkButton,
+  Typography,
+} from '@/components/atoms';
+import { ErrorNotice, ListCard, ListRow } from '@/components/molecules';
+import { ScreenLayout } from '@/components/templates';
+
+import { formatRecoveryCode } from '@/domain/access/recoveryCode';
+
+import { ScreenIntro } from '../ScreenIntro';
+
+interface RecoveryCodeLayoutProps {
+  code: string;
+  /** The write that stores `code`. */
+  mutation: { error: unknown; isPending: boolean };
+  onConfirm: () => unknown;
+  /** Offered after a failed write. */
+  onSkip?: () => void;
+}
+
+/** Shows a new recovery code and asks the owner to confirm having saved it. */
+export function RecoveryCodeLayout({
+  code,
+  mutation,
+  onConfirm,
+  onSkip,
+}: RecoveryCodeLayoutProps) {
+  return (
+    <ScreenLayout
+      footer={
+        <>
+          <ErrorNotice error={mutation.error} />
+          <Button
+            isBusy={mutation.isPending}
+            label="I’ve saved it"
+            onPress={onConfirm}
+          />
+          {mutation.error && onSkip ? (
+            <LinkButton label="Continue without this code" onPress={onSkip} />
+          ) : null}
+        </>
+      }
+      title="Recovery code"
+    >
+      <ScreenIntro
+        message="If you forget the admin PIN, this code is the only way back in."
+        title="Save your recovery code"
+      />
+      <Card isHighlighted>
+        <Typography isCentered isTabular selectable variant="heading">
+          {formatRecoveryCode(code)}
+        </Typography>
+      </Card>
+      <ListCard>
+        <ListRow
+          leading={<IconCircle icon={PencilLine} />}
+          subtitle="It can’t be shown again."
+          title="Write it down now"
+        />
+        <ListRow
+          leading={<IconCircle icon={ShieldCheck} />}
+          subtitle="It only works once you confirm, and replaces any earlier code."
+          title="Confirm below"
+        />
+        <ListRow
+          leading={<IconCircle icon={EyeOff} />}
+          subtitle="Anyone who has it can change the admin PIN."
+          title="Keep it away from this device"
+        />
+      </ListCard>
+    </ScreenLayout>
+  );
+}

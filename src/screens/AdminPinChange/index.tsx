@@ -1,0 +1,40 @@
+import type { ScreenProps } from '@/navigation/types';
+
+import { useState } from 'react';
+
+import { useChangeAdminPin } from '@/hooks/access/useAdminCredentials';
+
+import { AdminPinPad } from '@/components/access/AdminPinPad';
+import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
+import { showSuccessBanner } from '@/components/organisms';
+import { ScreenLayout } from '@/components/templates';
+
+export function AdminPinChangeScreen({
+  navigation,
+}: ScreenProps<'AdminPinChange'>) {
+  const [isVerified, setIsVerified] = useState(false);
+  const mutation = useChangeAdminPin();
+
+  function savePin(pin: string) {
+    return mutation.mutateAsync(pin, {
+      onSuccess() {
+        showSuccessBanner('Admin PIN changed');
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <ScreenLayout title="Change admin PIN">
+      {isVerified ? (
+        <NewAdminPinPad onConfirmed={savePin} title="Choose a new admin PIN" />
+      ) : (
+        <AdminPinPad
+          onAccepted={() => setIsVerified(true)}
+          prompt="You’ll choose the new one next."
+          title="Enter the current PIN"
+        />
+      )}
+    </ScreenLayout>
+  );
+}

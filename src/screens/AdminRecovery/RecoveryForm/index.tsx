@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import { useForm } from 'react-hook-form';
+
+import { useVerifyRecoveryCode } from '@/hooks/access/useAdminCredentials';
+import { useLockCountdown } from '@/hooks/access/useLockCountdown';
+
+import { ScreenIntro } from '@/components/access/ScreenIntro';
+import {
+  Button,
+  Column,
+  IconCircle,
+  LiveText,
+  Typography,
+} from '@/components/atoms';
+import { ErrorNotice, FormTextField } from '@/components/molecules';
+
+import { recoveryFormSchema } from '@/domain/access/recoveryCode';
+import { formatCountdown } from '@/domain/time/format';
+import { formatCount } from '@/utils/text';
+
+export function RecoveryForm({ onAccepted }: { onAccepted: () => void }) {
+  const mutation = useVerifyRecoveryCode();
+  const lockSecondCount = useLockCountdown('recovery');
+  const isLocked = lockSecondCount > 0;
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { code: '' },
+    resolver: zodResolver(recoveryFormSchema),
+  });
+
+  const submitCode = handleSubmit(({ code }) =>
+    mutation.mutate(code, {
+      onSuccess(result) {
+        if (result.status === 'accepted') {
+          onAccepted();
+        } else if (result.status === 'rejected') {
+          const tries = formatCount(result.remainingTryCount, 'try', 'tries');
+          setError('code', { message: `Wrong code. ${tries} left.` });
+        }
+      },
+    }),
+  );
+
+  return (
+    <>
+      <ScreenIntro
+        emblem={<IconCircle icon={LifeBuoy} size={64} />}
+        message="It lets you choose a new admin PIN. All your records stay as they are."
+        title="Enter your recovery code"
+      />
+      <FormTextField
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        control={control}
+        hint="Capitals, spaces and hyphens don’t matter."
+        // Keeps Android's keyboard from learning the code and suggesting it to the next person.
+        keyboardType="visible-password"
+        label="Recovery code"
+        name="code"
+        onSubmitEditing={() => submitCode()}
+        placeholder="XXXX-XXXX-XXXX-XXXX"
+        spellCheck={false}
+      />
+      <ErrorNotice error={mutation.error} />
+      {isLocked && (
+        <Column gap={0} isCentered>
+          <LiveText tone="danger" variant="bodyStrong">
+            Too many wrong codes
+          </LiveText>
+          <Typography isTabular tone="mutedText">
+            Try again in {formatCountdown(lockSecondCount)}
+          </Typography>
+        </Column>
+      )}
+      <Button
+        isBusy={mutation.isPending}
+        isDisabled={isLocked}
+        label="Continue"
+        onPress={submitCode}
+      />
+    </>
+  );
+}
