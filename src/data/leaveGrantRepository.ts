@@ -1,7 +1,8 @@
+import type { GrantFields } from '@/domain/leave/schemas';
 import type { LeaveGrant } from '@/domain/leave/types';
 import type { SqlExecutor } from './database';
 
-import { buildPlaceholders, insertRow } from './sql';
+import { buildPlaceholders, insertRow, updateRow } from './sql';
 
 export function listLeaveGrants(
   executor: SqlExecutor,
@@ -21,4 +22,19 @@ export function insertLeaveGrant(
   grant: Omit<LeaveGrant, 'id'>,
 ): Promise<string> {
   return insertRow(executor, 'leaveGrants', grant);
+}
+
+export function updateLeaveGrant(
+  executor: SqlExecutor,
+  id: string,
+  fields: GrantFields,
+): Promise<void> {
+  return updateRow(executor, 'leaveGrants', id, fields);
+}
+
+export async function deleteLeaveGrant(
+  executor: SqlExecutor,
+  id: string,
+): Promise<void> {
+  await executor.execute('DELETE FROM leaveGrants WHERE id = ?', [id]);
 }

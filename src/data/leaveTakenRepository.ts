@@ -44,3 +44,13 @@ export async function deleteLeaveTaken(
     [employeeId, date],
   );
 }
+
+export function listGrantCharges(
+  executor: SqlExecutor,
+  grantId: string,
+): Promise<LeaveTaken[]> {
+  return executor.execute<LeaveTaken>(
+    'SELECT * FROM leaveTaken WHERE grantId = ? ORDER BY date',
+    [grantId],
+  );
+}

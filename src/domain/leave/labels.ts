@@ -1,0 +1,14 @@
+import type { LeaveSummary } from './summarizeLeave';
+
+import { formatDate } from '@/domain/time/format';
+
+/** Returns `9 expire on 31 Mar 2027`, or null when nothing is left to expire. */
+export function describeNextExpiry({
+  nextExpiry,
+}: LeaveSummary): string | null {
+  if (nextExpiry === null) {
+    return null;
+  }
+  const verb = nextExpiry.days > 1 ? 'expire' : 'expires';
+  return `${nextExpiry.days} ${verb} on ${formatDate(nextExpiry.date)}`;
+}

@@ -1,0 +1,48 @@
+import type { LeaveRequest } from '@/domain/leave/leaveRequest';
+import type { AppServices } from '@/services/appServices';
+
+import {
+  deleteLeaveTaken,
+  insertLeaveTaken,
+} from '@/data/leaveTakenRepository';
+import { allocateLeave, findRefusalReason } from '@/domain/leave/leaveRequest';
+import { refreshFlagIndex } from '@/services/attendance/refreshFlagIndex';
+import { UserError } from '@/utils/errors';
+
+import { loadLeaveRecords } from './loadLeaveRecords';
+
+/** Books `request`. Its date has no work day, so the flag index is unaffected. */
+export function takeLeave(
+  { database }: Pick<AppServices, 'database'>,
+  employeeId: string,
+  request: LeaveRequest,
+): Promise<void> {
+  const { date } = request;
+  return database.runTransaction(async (transaction) => {
+    const records = await loadLeaveRecords(transaction, employeeId, {
+      endDate: date,
+      startDate: date,
+    });
+    const refusalReason = findRefusalReason(request, records);
+    if (refusalReason !== null) {
+      throw new UserError(refusalReason);
+    }
+    const charges = allocateLeave(request, records.grants);
+    await insertLeaveTaken(
+      transaction,
+      charges.map((charge) => ({ ...charge, date, employeeId })),
+    );
+  });
+}
+
+/** Returns the leave on `date` to the grants that it was charged to. */
+export function cancelLeave(
+  { database }: Pick<AppServices, 'database'>,
+  employeeId: string,
+  date: string,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await deleteLeaveTaken(transaction, employeeId, date);
+    await refreshFlagIndex(transaction, employeeId, date);
+  });
+}
