@@ -1,0 +1,110 @@
+import type { GrantUsage } from '@/domain/leave/grantUsage';
+import type { ScreenProps } from '@/navigation/types';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useLocalNow } from '@/hooks/clock/useLocalNow';
+import { useRemoveGrant, useSaveGrant } from '@/hooks/leave/useLeaveMutations';
+
+import { Button, LinkButton } from '@/components/atoms';
+import {
+  ErrorNotice,
+  FormDateTimeField,
+  FormTextField,
+  Notice,
+} from '@/components/molecules';
+import { ConfirmDialog, UnsavedChangesGuard } from '@/components/organisms';
+import { ScreenLayout } from '@/components/templates';
+
+import { grantSchema } from '@/domain/leave/schemas';
+import { addDays, addMonths } from '@/domain/time/dates';
+import { formatCount } from '@/utils/text';
+
+const DEFAULT_VALIDITY_MONTH_COUNT = 12;
+
+function getDefaultValues(grant: GrantUsage | undefined, today: string) {
+  return {
+    days: grant ? String(grant.days) : '',
+    expiresOn:
+      grant?.expiresOn ??
+      addDays(addMonths(today, DEFAULT_VALIDITY_MONTH_COUNT), -1),
+    grantedOn: grant?.grantedOn ?? today,
+  };
+}
+
+export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
+  const { employeeId, grant } = route.params;
+  const today = useLocalNow().date;
+  const saveGrant = useSaveGrant(employeeId, grant?.id);
+  const removeGrant = useRemoveGrant();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: getDefaultValues(grant, today),
+    resolver: zodResolver(grantSchema),
+  });
+
+  return (
+    <ScreenLayout
+      footer={
+        <Button
+          isBusy={saveGrant.isPending || saveGrant.isSuccess}
+          label="Save"
+          onPress={handleSubmit((fields) => saveGrant.mutate(fields))}
+        />
+      }
+      title={grant ? 'Correct grant' : 'Add a grant'}
+    >
+      <FormTextField
+        control={control}
+        hint="Whole or half days."
+        inputMode="decimal"
+        label="Days of leave"
+        name="days"
+        unit="days"
+      />
+      <FormDateTimeField
+        control={control}
+        label="Valid from"
+        mode="date"
+        name="grantedOn"
+      />
+      <FormDateTimeField
+        control={control}
+        hint="The last day on which this leave can be taken."
+        label="Expires on"
+        mode="date"
+        name="expiresOn"
+      />
+      <ErrorNotice error={saveGrant.error} />
+      {grant && grant.usedDays > 0 && (
+        <Notice
+          message={`With ${formatCount(grant.usedDays, 'day')} used, this grant can be corrected but not removed.`}
+        />
+      )}
+      {grant?.usedDays === 0 && (
+        <LinkButton
+          label="Remove grant"
+          onPress={() => setIsConfirmingRemoval(true)}
+          tone="danger"
+        />
+      )}
+      {grant && isConfirmingRemoval && !removeGrant.isSuccess && (
+        <ConfirmDialog
+          confirmLabel="Remove"
+          isDestructive
+          message={`This takes away ${formatCount(grant.days, 'day')} of unused leave.`}
+          mutation={removeGrant}
+          onCancel={() => setIsConfirmingRemoval(false)}
+          onConfirm={() => removeGrant.mutate(grant.id)}
+          title="Remove this grant?"
+        />
+      )}
+      <UnsavedChangesGuard
+        isDirty={formState.isDirty}
+        isSaved={saveGrant.isSuccess || removeGrant.isSuccess}
+      />
+    </ScreenLayout>
+  );
+}
