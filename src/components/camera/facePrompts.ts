@@ -26,3 +26,7 @@ export const HINT_PROMPTS: Record<EnrolmentHint, string> = {
   too_far: 'Move closer',
   turned_away: 'Face the camera',
 };
+
+export const LOADING_PROMPT = 'Getting ready…';
+
+export const SAVING_PROMPT = 'Saving…';

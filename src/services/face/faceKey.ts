@@ -5,12 +5,13 @@ import type { Cipher } from '@/services/crypto/aesGcm';
 import {
   countFaceTemplates,
   deleteAllFaceTemplates,
+  listFaceTemplateRows,
 } from '@/data/faceTemplateRepository';
 import { createCipher, KEY_BYTE_LENGTH } from '@/services/crypto/aesGcm';
 import { generateRandomBytes } from '@/services/crypto/random';
 import { UserError } from '@/utils/errors';
 
-import { readFaceTemplates } from './faceTemplates';
+import { decryptFaceTemplate, readFaceTemplates } from './faceTemplates';
 
 type KeyServices = Pick<AppServices, 'crypto' | 'keyStore'>;
 export type FaceServices = KeyServices & Pick<AppServices, 'database'>;
@@ -75,6 +76,20 @@ export async function ensureFaceCipher(
     throw new FaceKeyError();
   }
   return generateKey(services);
+}
+
+/** Resolves true when templates exist and the key decrypts none. A usable key costs one decryption. */
+export async function isFaceKeyUnusable(
+  services: FaceServices,
+): Promise<boolean> {
+  const rows = await listFaceTemplateRows(services.database);
+  const cipher = await readFaceCipher(services);
+  for (const row of rows) {
+    if ((await decryptFaceTemplate(cipher, row)) !== null) {
+      return false;
+    }
+  }
+  return rows.length > 0;
 }
 
 export async function getFaceKeyStatus(

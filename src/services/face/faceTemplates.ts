@@ -67,20 +67,26 @@ export async function storeFaceTemplate(
   });
 }
 
-/** Resolves the templates that `cipher` decrypts, and counts the others. A null `cipher` decrypts none. */
+/** Resolves null when `cipher` is null or `row` fails authentication. */
+export async function decryptFaceTemplate(
+  cipher: Cipher | null,
+  { iv, vectors: ciphertext, ...fields }: FaceTemplateRow,
+): Promise<FaceTemplate | null> {
+  const bytes = await cipher?.decryptBytes(
+    { ciphertext, iv },
+    getAdditionalData(fields.employeeId),
+  );
+  return bytes ? { ...fields, vectors: decodeVectors(bytes) } : null;
+}
+
+/** Resolves the templates that `cipher` decrypts, and counts the others. */
 export async function readFaceTemplates(
   executor: SqlExecutor,
   cipher: Cipher | null,
 ): Promise<{ templates: FaceTemplate[]; unreadableCount: number }> {
   const rows = await listFaceTemplateRows(executor);
   const results = await Promise.all(
-    rows.map(async ({ iv, vectors: ciphertext, ...fields }) => {
-      const bytes = await cipher?.decryptBytes(
-        { ciphertext, iv },
-        getAdditionalData(fields.employeeId),
-      );
-      return bytes ? { ...fields, vectors: decodeVectors(bytes) } : null;
-    }),
+    rows.map((row) => decryptFaceTemplate(cipher, row)),
   );
   const templates = results.filter((template) => template !== null);
   return { templates, unreadableCount: rows.length - templates.length };
