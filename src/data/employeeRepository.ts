@@ -4,7 +4,7 @@ import type { SqlExecutor } from './database';
 
 import { sortEmployeesByName } from '@/domain/employees/search';
 
-import { buildPlaceholders, insertRow, updateRow } from './sql';
+import { buildPlaceholders, insertRow, insertRows, updateRow } from './sql';
 
 type EmployeeRow = Omit<Employee, 'active'> & { active: number };
 type EmployeeColumns = Omit<Employee, 'faceEnrolledAt'>;
@@ -89,4 +89,34 @@ export function updateEmployee(
   changes: Partial<Omit<EmployeeColumns, 'id'>>,
 ): Promise<void> {
   return updateRow(executor, 'employees', id, changes);
+}
+
+export function insertEmployees(
+  executor: SqlExecutor,
+  employees: Pick<Employee, 'code' | 'createdAt' | 'name'>[],
+): Promise<void> {
+  return insertRows(executor, 'employees', employees);
+}
+
+/** Resolves true when the employee has a punch, voided or not, or a day of leave. */
+export async function hasEmployeeHistory(
+  executor: SqlExecutor,
+  id: string,
+): Promise<boolean> {
+  const rows = await executor.execute(
+    `SELECT 1 FROM punches WHERE employeeId = ?
+     UNION ALL SELECT 1 FROM leaveTaken WHERE employeeId = ?
+     LIMIT 1`,
+    [id, id],
+  );
+  return rows.length > 0;
+}
+
+/** Removes an employee who has no history, with their unused grants. It is atomic only inside a transaction. */
+export async function purgeEmployee(
+  executor: SqlExecutor,
+  id: string,
+): Promise<void> {
+  await executor.execute('DELETE FROM leaveGrants WHERE employeeId = ?', [id]);
+  await executor.execute('DELETE FROM employees WHERE id = ?', [id]);
 }

@@ -19,3 +19,5 @@ export const employeeSchema = z.object({
       `A name can have up to ${MAX_NAME_LENGTH} characters.`,
     ),
 });
+
+export type EmployeeFields = z.output<typeof employeeSchema>;

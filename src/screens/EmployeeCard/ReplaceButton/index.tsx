@@ -1,0 +1,46 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+
+import { useReplaceQrCard } from '@/hooks/employees/useEmployeeMutations';
+
+import { Button } from '@/components/atoms';
+import { ConfirmDialog, showSuccessBanner } from '@/components/organisms';
+
+export function ReplaceButton({ employeeId }: { employeeId: string }) {
+  const replaceMutation = useReplaceQrCard(employeeId);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeDialog() {
+    setIsConfirming(false);
+    replaceMutation.reset();
+  }
+
+  function finishReplacement() {
+    closeDialog();
+    showSuccessBanner('Card replaced');
+  }
+
+  return (
+    <>
+      <Button
+        icon={RefreshCw}
+        label="Replace"
+        onPress={() => setIsConfirming(true)}
+        variant="secondary"
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          confirmLabel="Replace card"
+          isDestructive
+          message="Every printed or shared copy stops working at once. You’ll get a new card to hand out."
+          mutation={replaceMutation}
+          onCancel={closeDialog}
+          onConfirm={() =>
+            replaceMutation.mutate(undefined, { onSuccess: finishReplacement })
+          }
+          title="Replace this card?"
+        />
+      )}
+    </>
+  );
+}
