@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { useTheme } from '@/context/theme';
+import { reportUserActivity } from '@/hooks/access/userActivity';
 
 import { FONT_FAMILIES, MIN_TOUCH_SIZE } from '@/assets/theme';
 
@@ -37,6 +38,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
+        onChange={reportUserActivity}
         onFocus={() => setIsFocused(true)}
         style={[
           styles.input,

@@ -2,6 +2,8 @@ import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 
 import { Pressable, StyleSheet } from 'react-native';
 
+import { reportUserActivity } from '@/hooks/access/userActivity';
+
 import { MIN_TOUCH_SIZE } from '@/assets/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
@@ -16,11 +18,17 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
+  function handlePress() {
+    // A screen reader or a hardware keyboard presses without a touch event.
+    reportUserActivity();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       {...pressableProps}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
