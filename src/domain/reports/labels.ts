@@ -1,0 +1,60 @@
+import type { PunchEvent, WorkDay } from '@/domain/attendance/types';
+import type { ReportFigures } from './figures';
+
+import { PUNCH_TYPE_LABELS } from '@/domain/attendance/labels';
+import { getEpochDay } from '@/domain/time/dates';
+import { formatClockTime } from '@/domain/time/format';
+import { getLocalEpochDay } from '@/domain/time/localTime';
+import { formatCount } from '@/utils/text';
+
+/** Returns `Next day` or `2 days later` for a last out after the work date, and otherwise null. */
+export function describeOutDay({
+  date,
+  lastOut,
+  outOffsetMin,
+}: WorkDay): string | null {
+  const dayCount =
+    lastOut === null
+      ? 0
+      : getLocalEpochDay(lastOut, outOffsetMin) - getEpochDay(date);
+  if (dayCount <= 0) {
+    return null;
+  }
+  return dayCount === 1 ? 'Next day' : `${dayCount} days later`;
+}
+
+/** Returns `22:00–06:00 next day · 30 min break`, or null when `day` has no complete session. */
+export function describeRoundedSpan(day: WorkDay): string | null {
+  if (day.roundedIn === null || day.roundedOut === null) {
+    return null;
+  }
+  const inTime = formatClockTime(day.roundedIn, day.inOffsetMin);
+  const outTime = formatClockTime(day.roundedOut, day.outOffsetMin);
+  const outDay = describeOutDay(day);
+  const outDayText = outDay === null ? '' : ` ${outDay.toLowerCase()}`;
+  const breakText = day.breakMin === 0 ? '' : ` · ${day.breakMin} min break`;
+  return `${inTime}–${outTime}${outDayText}${breakText}`;
+}
+
+/** Returns the start of a running shift, the rounded span, or the times of unpaired punches. */
+export function describeDayTimes(day: WorkDay): string {
+  if (day.openPunch) {
+    return `In since ${formatClockTime(day.openPunch.rawTime, day.openPunch.utcOffsetMin)}`;
+  }
+  return describeRoundedSpan(day) ?? day.punches.map(describePunch).join(' · ');
+}
+
+/** Returns `In 08:53`. */
+export function describePunch({
+  rawTime,
+  type,
+  utcOffsetMin,
+}: PunchEvent): string {
+  return `${PUNCH_TYPE_LABELS[type]} ${formatClockTime(rawTime, utcOffsetMin)}`;
+}
+
+export function describeFlaggedDays({
+  flaggedDayCount,
+}: ReportFigures): string {
+  return `${formatCount(flaggedDayCount, 'day needs', 'days need')} fixing`;
+}
