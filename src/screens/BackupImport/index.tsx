@@ -1,0 +1,47 @@
+import type { ScreenProps } from '@/navigation/types';
+
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useState } from 'react';
+
+import { IconCircle } from '@/components/atoms';
+import { NewPinPad, showSuccessBanner } from '@/components/organisms';
+import { ScreenLayout } from '@/components/templates';
+
+import { ImportFlow } from './ImportFlow';
+
+export function BackupImportScreen({
+  navigation,
+}: ScreenProps<'BackupImport'>) {
+  function finishImport() {
+    showSuccessBanner('Backup imported');
+    // The admin session may have ended during a long import.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return <ImportFlow onImported={finishImport} />;
+}
+
+/** A backup holds no admin PIN, so a device that has not been set up gets one first. */
+export function SetupRestoreScreen() {
+  const [adminPin, setAdminPin] = useState<string>();
+  if (adminPin !== undefined) {
+    return (
+      <ImportFlow
+        adminPin={adminPin}
+        onImported={() => showSuccessBanner('Backup restored')}
+      />
+    );
+  }
+  return (
+    <ScreenLayout title="Restore from a backup">
+      <NewPinPad
+        emblem={<IconCircle icon={LockKeyhole} size={72} />}
+        onConfirmed={setAdminPin}
+        prompt="6 digits. A backup doesn’t include the old one."
+        title="Choose an admin PIN"
+      />
+    </ScreenLayout>
+  );
+}
