@@ -1,0 +1,29 @@
+import { useSyncExternalStore } from 'react';
+
+interface Observable<Value> {
+  getValue(): Value;
+  setValue(value: Value): void;
+  subscribe(listener: () => void): () => void;
+}
+
+export function createObservable<Value>(
+  initialValue: Value,
+): Observable<Value> {
+  const listeners = new Set<() => void>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      currentValue = value;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function useObservable<Value>(observable: Observable<Value>): Value {
+  return useSyncExternalStore(observable.subscribe, observable.getValue);
+}
