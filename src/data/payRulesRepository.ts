@@ -27,3 +27,22 @@ export function savePayRules(
     breakRule: JSON.stringify(rules.breakRule),
   });
 }
+
+/** Replaces the whole version history with `versions`. */
+export async function replacePayRules(
+  transaction: SqlExecutor,
+  versions: PayRules[],
+): Promise<void> {
+  await transaction.execute('DELETE FROM payRules');
+  for (const version of versions) {
+    await savePayRules(transaction, version);
+  }
+}
+
+/** Resolves true once a punch or a day of leave exists for the rules to apply to. */
+export async function hasPayRecords(executor: SqlExecutor): Promise<boolean> {
+  const rows = await executor.execute(
+    'SELECT 1 FROM punches UNION ALL SELECT 1 FROM leaveTaken LIMIT 1',
+  );
+  return rows.length > 0;
+}

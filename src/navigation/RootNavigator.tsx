@@ -2,7 +2,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsSetUp, useSettings } from '@/context/settings';
-import { useTheme } from '@/context/theme';
 import { reportUserActivity } from '@/hooks/access/userActivity';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { lockAdminSession, selectIsUnlocked } from '@/store/adminSession';
@@ -16,11 +15,12 @@ import { leaveScreens } from './groups/leave';
 import { punchScreens } from './groups/punch';
 import { reportScreens } from './groups/reports';
 import { Stack } from './Stack';
+import { useScreenOptions } from './useScreenOptions';
 
 /** Admin screens exist only while the session is unlocked, so no gesture can reach them otherwise. */
 function RootStack() {
   const dispatch = useAppDispatch();
-  const { colors } = useTheme();
+  const screenOptions = useScreenOptions();
   const isSetUp = useIsSetUp();
   const isPersonal = useSettings().mode === 'personal';
   const isUnlocked = useAppSelector(selectIsUnlocked);
@@ -37,10 +37,7 @@ function RootStack() {
       screenListeners={({ route }) => ({
         focus: () => handleFocus(route.name),
       })}
-      screenOptions={{
-        contentStyle: { backgroundColor: colors.background },
-        headerShown: false,
-      }}
+      screenOptions={screenOptions}
     >
       {isSetUp ? (
         <>

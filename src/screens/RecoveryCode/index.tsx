@@ -43,6 +43,7 @@ export function RecoveryCodeScreen({
       mutation={mutation}
       onConfirm={saveCode}
       onSkip={leaveScreen}
+      title="Recovery code"
     />
   );
 }

@@ -23,6 +23,7 @@ interface RecoveryCodeLayoutProps {
   onConfirm: () => unknown;
   /** Offered after a failed write. */
   onSkip?: () => void;
+  title: string;
 }
 
 /** Shows a new recovery code and asks the owner to confirm having saved it. */
@@ -31,6 +32,7 @@ export function RecoveryCodeLayout({
   mutation,
   onConfirm,
   onSkip,
+  title,
 }: RecoveryCodeLayoutProps) {
   return (
     <ScreenLayout
@@ -47,7 +49,7 @@ export function RecoveryCodeLayout({
           ) : null}
         </>
       }
-      title="Recovery code"
+      title={title}
     >
       <ScreenIntro
         message="If you forget the admin PIN, this code is the only way back in."

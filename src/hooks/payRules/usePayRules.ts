@@ -1,0 +1,31 @@
+import type { PayRules } from '@/domain/attendance/payRules';
+
+import { useServices } from '@/context/services';
+import { useScreenQuery } from '@/hooks/app/useScreenQuery';
+
+import { hasPayRecords, listPayRules } from '@/data/payRulesRepository';
+import { createRulesSelector } from '@/domain/attendance/payRules';
+import { getLocalNow } from '@/services/clock/localNow';
+
+export interface PayRulesHistory {
+  currentRules: PayRules;
+  /** False while no punch or leave exists. */
+  hasRecords: boolean;
+  /** Earliest first. */
+  versions: PayRules[];
+}
+
+export function usePayRules() {
+  const { clock, database } = useServices();
+  return useScreenQuery<PayRulesHistory>({
+    async queryFn() {
+      const versions = await listPayRules(database);
+      return {
+        currentRules: createRulesSelector(versions)(getLocalNow(clock).date),
+        hasRecords: await hasPayRecords(database),
+        versions,
+      };
+    },
+    queryKey: ['payRulesHistory'],
+  });
+}

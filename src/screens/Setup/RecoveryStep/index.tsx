@@ -1,0 +1,16 @@
+import type { StepProps } from '../steps';
+
+import { RecoveryCodeLayout } from '@/components/access/RecoveryCodeLayout';
+
+import { formatStepTitle } from '../steps';
+
+export function RecoveryStep({ draft, route }: StepProps) {
+  return (
+    <RecoveryCodeLayout
+      code={draft.recoveryCode}
+      mutation={draft.mutation}
+      onConfirm={draft.finishPersonalSetup}
+      title={formatStepTitle(route.name, draft.mode)}
+    />
+  );
+}
