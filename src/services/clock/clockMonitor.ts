@@ -3,10 +3,10 @@ import type { Clock } from '@/platform/clock';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
 
 /** Smaller changes are drift and network time corrections. */
-const JUMP_TOLERANCE_MS = 2 * MINUTE_MS;
+export const JUMP_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** A changed clock is trusted once it has held for this long. */
-const TRUST_DELAY_MS = HOUR_MS;
+export const TRUST_DELAY_MS = HOUR_MS;
 
 export interface ClockMonitor {
   /** Returns true while the wall clock disagrees with the time elapsed since it was last trusted. */

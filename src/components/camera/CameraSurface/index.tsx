@@ -8,7 +8,7 @@ import { ThemeContext } from '@/context/theme';
 import { BRAND_COLORS, THEMES } from '@/assets/theme';
 
 /** The root of a camera screen, which is dark in every theme and extends under the system bars. */
-export function CameraSurface({ children }: { children: ReactNode }) {
+export function CameraSurface({ children }: { children?: ReactNode }) {
   const isFocused = useIsFocused();
   return (
     <ThemeContext value={THEMES.camera}>

@@ -4,6 +4,8 @@ import type { Tone } from '@/assets/theme';
 
 import { StyleSheet } from 'react-native';
 
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
+
 import { Column, IconCircle, Typography } from '@/components/atoms';
 
 interface StateMessageProps {
@@ -23,9 +25,10 @@ export function StateMessage({
   title,
   tone = 'link',
 }: StateMessageProps) {
+  const isCompact = useIsCompactHeight();
   return (
     <Column gap={8} isCentered style={styles.container}>
-      <IconCircle icon={icon} size={88} tone={tone} />
+      <IconCircle icon={icon} size={isCompact ? 56 : 88} tone={tone} />
       <Typography
         isCentered
         role="heading"

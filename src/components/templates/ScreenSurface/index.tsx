@@ -6,20 +6,16 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/context/theme';
+import { useSafeAreaPadding } from '@/hooks/app/useSafeAreaPadding';
 
 /** Fills the window with the background, and keeps `children` clear of the system bars and the keyboard. */
 export function ScreenSurface({ children }: { children?: ReactNode }) {
   const { colors, colorScheme } = useTheme();
-  const insets = useSafeAreaInsets();
   const surfaceStyle = {
+    ...useSafeAreaPadding(),
     backgroundColor: colors.background,
-    paddingBottom: insets.bottom,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingTop: insets.top,
   };
   return (
     <View style={[styles.fill, surfaceStyle]}>

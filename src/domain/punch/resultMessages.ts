@@ -1,0 +1,80 @@
+import type { PunchRequest, PunchResult, RecordedOutcome } from './types';
+
+import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
+
+import {
+  formatPunchTime,
+  formatPunchTimeAndDay,
+  PUNCH_RESULT_LABELS,
+  REFUSAL_MESSAGES,
+} from './labels';
+
+export type UnrecordedPunchResult = Exclude<PunchResult, RecordedOutcome>;
+
+/** Returns what the employee should know about a punch that was stored. */
+export function listPunchNotices({
+  punch,
+  summary,
+}: RecordedOutcome): string[] {
+  const notices: string[] = [];
+  if (punch.type === 'out' && summary === null) {
+    notices.push('No clock-in found. Ask your manager to add it.');
+  }
+  if (summary?.isRepeatedOut) {
+    notices.push('You had already clocked out. This later time counts.');
+  }
+  if (punch.clockChange !== null) {
+    notices.push(
+      'This device’s clock changed. Your manager will check this time.',
+    );
+  }
+  return notices;
+}
+
+/** Explains why `request` stored no punch. */
+export function describeUnrecordedResult(
+  request: PunchRequest,
+  result: UnrecordedPunchResult,
+  is24Hour: boolean,
+): { detail: string; headline: string } {
+  switch (result.status) {
+    case 'already_in':
+      return {
+        detail: 'Leaving? Cancel, then tap Clock Out.',
+        headline: `Already clocked in at ${formatPunchTimeAndDay(result.openPunch, result.today, is24Hour)} – record anyway?`,
+      };
+    case 'duplicate': {
+      const { previousPunch } = result;
+      const action = PUNCH_RESULT_LABELS[previousPunch.type].toLowerCase();
+      return {
+        detail:
+          previousPunch.type === request.type
+            ? 'That punch is saved, so this one wasn’t recorded.'
+            : `That was less than a minute ago, so this ${PUNCH_ACTION_LABELS[request.type]} wasn’t recorded.`,
+        headline: `You just ${action} at ${formatPunchTime(previousPunch, is24Hour)}`,
+      };
+    }
+    case 'failed':
+      return { detail: result.message, headline: 'Punch not saved' };
+    case 'refused':
+      return {
+        detail: REFUSAL_MESSAGES[result.refusal],
+        headline: 'Punch not saved',
+      };
+  }
+}
+
+/** Returns the label of the button that confirms the follow-up request of `result`. */
+export function getFollowUpLabel(
+  request: PunchRequest,
+  result: PunchResult,
+): string {
+  switch (result.status) {
+    case 'already_in':
+      return 'Record anyway';
+    case 'duplicate':
+      return `Change to ${PUNCH_ACTION_LABELS[request.type]}`;
+    default:
+      return 'Try again';
+  }
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useServices } from '@/context/services';
+import { useSettings } from '@/context/settings';
+
+/** On a kiosk, keeps the display awake and stops Android's back button from leaving the enclosing screen. */
+export function useKioskMode(): void {
+  const { setKeepAwake } = useServices();
+  const isKiosk = useSettings().mode === 'kiosk';
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isKiosk) {
+      return undefined;
+    }
+    setKeepAwake(true);
+    return () => setKeepAwake(false);
+  }, [isKiosk, setKeepAwake]);
+
+  useEffect(() => {
+    if (!isKiosk || !isFocused || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => true,
+    );
+    return () => subscription.remove();
+  }, [isFocused, isKiosk]);
+}

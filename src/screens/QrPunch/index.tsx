@@ -1,0 +1,134 @@
+import type { Prompt } from '@/components/camera/PromptPill';
+import type { Employee } from '@/domain/employees/types';
+import type { ScreenProps } from '@/navigation/types';
+import type { CameraPosition } from '@/platform/camera';
+
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Grip from 'lucide-react-native/icons/grip';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import { useState } from 'react';
+
+import { useServices } from '@/context/services';
+import { useCameraStatus } from '@/hooks/camera/useCameraStatus';
+import { useIsScreenActive } from '@/hooks/camera/useIsScreenActive';
+import { usePunchSubmission } from '@/hooks/punch/usePunchSubmission';
+import { useQrCardScan } from '@/hooks/punch/useQrCardScan';
+import { IdleRedirect } from '@/navigation/IdleRedirect';
+import {
+  IDLE_TIMEOUT_MS,
+  QUESTION_TIMEOUT_MS,
+} from '@/store/punchFlow/timeouts';
+
+import { Avatar, Button, IconButton } from '@/components/atoms';
+import { CameraLayout } from '@/components/camera/CameraLayout';
+import {
+  CameraProblemMessage,
+  hasCameraProblem,
+} from '@/components/camera/CameraProblemMessage';
+import { CameraSheet } from '@/components/camera/CameraSheet';
+import { CameraSurface } from '@/components/camera/CameraSurface';
+import { PromptPill } from '@/components/camera/PromptPill';
+import { ListRow, ScreenHeader } from '@/components/molecules';
+import { PunchButtons } from '@/components/punch/PunchButtons';
+
+import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
+import { describeEmployee } from '@/domain/employees/labels';
+import { describeError } from '@/utils/errors';
+
+function getScanPrompt(
+  employee: Employee | undefined,
+  error: Error | null,
+): Prompt {
+  if (error) {
+    return { icon: CircleX, text: describeError(error), tone: 'danger' };
+  }
+  return employee
+    ? { icon: CircleCheck, text: 'Card recognised', tone: 'success' }
+    : { icon: QrCode, text: 'Hold your card in the frame', tone: null };
+}
+
+export function QrPunchScreen({ navigation, route }: ScreenProps<'QrPunch'>) {
+  const { type } = route.params;
+  const { QrCamera } = useServices().camera;
+  const isScreenActive = useIsScreenActive();
+  const cameraStatus = useCameraStatus();
+  const [position, setPosition] = useState<CameraPosition>('front');
+  const submitPunch = usePunchSubmission('qr');
+  const { employee, error, handleCodeScanned } = useQrCardScan((employeeId) => {
+    if (type) {
+      submitPunch(employeeId, type);
+    }
+  });
+  const prompt = getScanPrompt(employee, error);
+  const otherPosition = position === 'front' ? 'back' : 'front';
+
+  return (
+    <CameraSurface>
+      <IdleRedirect
+        key={employee?.id}
+        timeoutMs={employee ? QUESTION_TIMEOUT_MS : IDLE_TIMEOUT_MS}
+      />
+      <CameraLayout
+        footer={
+          <CameraSheet>
+            {employee && !type ? (
+              <>
+                <ListRow
+                  leading={<Avatar name={employee.name} />}
+                  subtitle={describeEmployee(employee)}
+                  title={employee.name}
+                />
+                <PunchButtons
+                  onPress={(chosenType) => submitPunch(employee.id, chosenType)}
+                />
+              </>
+            ) : (
+              <Button
+                icon={Grip}
+                label="Use PIN"
+                onPress={() => navigation.replace('PinPunch', { type })}
+                variant="secondary"
+              />
+            )}
+          </CameraSheet>
+        }
+        guide={{ shape: 'square', tone: prompt.tone }}
+        header={
+          <ScreenHeader
+            action={
+              <IconButton
+                icon={SwitchCamera}
+                label={`Use the ${otherPosition} camera`}
+                onPress={() => setPosition(otherPosition)}
+              />
+            }
+            hasDivider={false}
+            title={
+              type
+                ? `${PUNCH_ACTION_LABELS[type]} with QR`
+                : 'Scan your QR card'
+            }
+          />
+        }
+        message={
+          hasCameraProblem(cameraStatus) && (
+            <CameraProblemMessage status={cameraStatus} />
+          )
+        }
+        preview={
+          cameraStatus.state === 'granted' && (
+            <QrCamera
+              isActive={isScreenActive}
+              onCodeScanned={handleCodeScanned}
+              onError={cameraStatus.reportError}
+              position={position}
+            />
+          )
+        }
+        prompt={<PromptPill {...prompt} />}
+      />
+    </CameraSurface>
+  );
+}

@@ -1,0 +1,82 @@
+import type { SqlExecutor } from '@/data/database';
+import type { CurrentShift } from '@/domain/attendance/currentShift';
+import type { Punch, PunchType, WorkDay } from '@/domain/attendance/types';
+import type { LocalInstant } from '@/services/clock/localNow';
+
+import { listBreakOverrides } from '@/data/breakOverrideRepository';
+import { listPayRules } from '@/data/payRulesRepository';
+import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
+import { getCurrentShift } from '@/domain/attendance/currentShift';
+import { LONG_SPAN_MS } from '@/domain/attendance/dayFlags';
+import { createRulesSelector } from '@/domain/attendance/payRules';
+import { getCurrentShiftRange } from '@/services/attendance/loadCurrentShifts';
+import { loadEmployeeWorkDays } from '@/services/attendance/loadWorkDays';
+
+export interface ShiftStatus {
+  shift: CurrentShift;
+  /** The punch that the employee most likely makes next. */
+  suggestedType: PunchType;
+  /** Includes a running session, as if it ended now. */
+  workedMin: number;
+}
+
+/** Resolves the work days that can be current at `now`, except those that start later, after a clock change. */
+export async function loadStartedWorkDays(
+  executor: SqlExecutor,
+  employeeId: string,
+  now: LocalInstant,
+): Promise<WorkDay[]> {
+  const range = getCurrentShiftRange(now.date);
+  const workDays = await loadEmployeeWorkDays(
+    executor,
+    employeeId,
+    range,
+    now.time,
+  );
+  return workDays.filter(({ punches }) => punches[0].rawTime <= now.time);
+}
+
+async function loadRunningWorkedMin(
+  executor: SqlExecutor,
+  { date, sessions }: WorkDay,
+  inPunch: Punch,
+  { time, utcOffsetMin }: LocalInstant,
+): Promise<number> {
+  const selectRules = createRulesSelector(await listPayRules(executor));
+  const overrides = await listBreakOverrides(executor, [inPunch.employeeId], {
+    endDate: date,
+    startDate: date,
+  });
+  const outPunch = { rawTime: time, type: 'out', utcOffsetMin } as const;
+  const closedSessions = sessions.map((session) =>
+    session.inPunch === inPunch ? { ...session, outPunch } : session,
+  );
+  const overrideBreakMin = overrides.at(-1)?.breakMin ?? null;
+  return computeWorkSpan(closedSessions, selectRules(date), overrideBreakMin)
+    .workedMin;
+}
+
+export async function loadShiftStatus(
+  executor: SqlExecutor,
+  employeeId: string,
+  now: LocalInstant,
+): Promise<ShiftStatus> {
+  const workDays = await loadStartedWorkDays(executor, employeeId, now);
+  const shift = getCurrentShift(workDays, now.date);
+  if (shift.status !== 'working') {
+    const workedMin = shift.status === 'finished' ? shift.day.workedMin : 0;
+    return { shift, suggestedType: 'in', workedMin };
+  }
+  // After a forgotten clock-out, suggesting Clock Out would record the night as work.
+  const hasForgottenOut = now.time - shift.inPunch.rawTime > LONG_SPAN_MS;
+  return {
+    shift,
+    suggestedType: hasForgottenOut ? 'in' : 'out',
+    workedMin: await loadRunningWorkedMin(
+      executor,
+      shift.day,
+      shift.inPunch,
+      now,
+    ),
+  };
+}

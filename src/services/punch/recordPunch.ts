@@ -1,0 +1,153 @@
+import type { SqlExecutor } from '@/data/database';
+import type { Punch } from '@/domain/attendance/types';
+import type {
+  PunchOutcome,
+  PunchRequest,
+  WorkSummary,
+} from '@/domain/punch/types';
+import type { AppServices } from '@/services/appServices';
+import type { LocalInstant } from '@/services/clock/localNow';
+
+import { findLastStoredPunch } from '@/data/devicePunchRepository';
+import { getEmployee } from '@/data/employeeRepository';
+import { getSettings } from '@/data/settingsRepository';
+import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
+import { isDuplicatePunch } from '@/domain/punch/duplicates';
+import { findPunchRefusal } from '@/domain/punch/eligibility';
+import { findWorkSummary } from '@/domain/punch/workSummary';
+import { DAY_MS } from '@/domain/time/units';
+import { storePunch, storePunchVoid } from '@/services/attendance/punchWrites';
+import { getLocalNow } from '@/services/clock/localNow';
+
+import { detectClockChange } from './detectClockChange';
+import { loadStartedWorkDays } from './loadShiftStatus';
+
+export type PunchServices = Pick<
+  AppServices,
+  'clock' | 'clockMonitor' | 'database'
+>;
+
+interface PunchContext {
+  now: LocalInstant;
+  request: PunchRequest;
+  transaction: SqlExecutor;
+}
+
+function findPreviousPunch({
+  now,
+  request,
+  transaction,
+}: PunchContext): Promise<Punch | null> {
+  return findLastStoredPunch(
+    transaction,
+    request.employeeId,
+    now.time - DAY_MS,
+  );
+}
+
+/** An employee can void only their own last punch. */
+async function voidReplacedPunch(context: PunchContext): Promise<void> {
+  const { now, request, transaction } = context;
+  const previousPunch = await findPreviousPunch(context);
+  if (previousPunch && previousPunch.id === request.replacedPunchId) {
+    await storePunchVoid(transaction, previousPunch, {
+      correctedAt: now.time,
+      reason: `Changed to ${PUNCH_ACTION_LABELS[request.type]} by the employee`,
+    });
+  }
+}
+
+/** Resolves the open in that `request` would repeat without the employee's confirmation. */
+async function findRepeatedIn({
+  now,
+  request,
+  transaction,
+}: PunchContext): Promise<Punch | null> {
+  if (request.type === 'out' || request.isRepeatConfirmed) {
+    return null;
+  }
+  const workDays = await loadStartedWorkDays(
+    transaction,
+    request.employeeId,
+    now,
+  );
+  const openPunches = workDays.flatMap(({ openPunch }) => openPunch ?? []);
+  return openPunches.find(({ rawTime }) => rawTime <= now.time) ?? null;
+}
+
+async function loadWorkSummary(
+  { now, transaction }: PunchContext,
+  punch: Punch,
+): Promise<WorkSummary | null> {
+  if (punch.type === 'in') {
+    return null;
+  }
+  const workDays = await loadStartedWorkDays(
+    transaction,
+    punch.employeeId,
+    now,
+  );
+  return findWorkSummary(workDays, punch);
+}
+
+async function applyRequest(
+  { clockMonitor }: PunchServices,
+  context: PunchContext,
+): Promise<PunchOutcome> {
+  const { now, request, transaction } = context;
+  const settings = await getSettings(transaction);
+  const employee = await getEmployee(transaction, request.employeeId);
+  const employeeName = employee.name;
+
+  const refusal = findPunchRefusal(employee, settings);
+  if (refusal) {
+    return { employeeName, refusal, status: 'refused' };
+  }
+  if (request.replacedPunchId !== undefined) {
+    await voidReplacedPunch(context);
+  }
+  const previousPunch = await findPreviousPunch(context);
+  if (previousPunch && isDuplicatePunch(previousPunch, now.time)) {
+    return { employeeName, previousPunch, status: 'duplicate' };
+  }
+  const openPunch = await findRepeatedIn(context);
+  if (openPunch) {
+    return { employeeName, openPunch, status: 'already_in', today: now.date };
+  }
+
+  const punch = await storePunch(transaction, {
+    clockChange: await detectClockChange(
+      transaction,
+      clockMonitor,
+      previousPunch,
+      now.time,
+    ),
+    deviceMode: settings.mode,
+    editedReason: null,
+    employeeId: employee.id,
+    matchScore: request.matchScore,
+    method: request.method,
+    rawTime: now.time,
+    type: request.type,
+    utcOffsetMin: now.utcOffsetMin,
+  });
+  const summary = await loadWorkSummary(context, punch);
+  return { employeeName, punch, status: 'recorded', summary };
+}
+
+/**
+ * Checks and stores a face, QR or PIN punch in one transaction, and resolves after
+ * the commit. Concurrent requests run in order, so the second is a duplicate.
+ */
+export function recordPunch(
+  services: PunchServices,
+  request: PunchRequest,
+): Promise<PunchOutcome> {
+  return services.database.runTransaction((transaction) =>
+    applyRequest(services, {
+      now: getLocalNow(services.clock),
+      request,
+      transaction,
+    }),
+  );
+}
