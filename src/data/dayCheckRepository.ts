@@ -1,4 +1,5 @@
 import type { DayCheck } from '@/domain/attendance/types';
+import type { WorkDayKey } from '@/domain/attendance/workDayKey';
 import type { DateRange } from '@/domain/time/dates';
 import type { SqlExecutor } from './database';
 
@@ -17,4 +18,14 @@ export function saveDayCheck(
   dayCheck: DayCheck,
 ): Promise<void> {
   return replaceRow(executor, 'dayChecks', dayCheck);
+}
+
+export async function deleteDayCheck(
+  executor: SqlExecutor,
+  { date, employeeId }: WorkDayKey,
+): Promise<void> {
+  await executor.execute(
+    'DELETE FROM dayChecks WHERE employeeId = ? AND date = ?',
+    [employeeId, date],
+  );
 }

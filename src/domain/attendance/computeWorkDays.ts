@@ -6,7 +6,7 @@ import { sumLeaveDaysByDate } from '@/domain/leave/leaveDays';
 import { formatEpochDay } from '@/domain/time/dates';
 
 import { computeWorkSpan } from './computeWorkSpan';
-import { getPunchSignature, listDayFlags } from './dayFlags';
+import { getCheckState, listDayFlags } from './dayFlags';
 import { comparePunches, pairPunches } from './pairPunches';
 import { createRulesSelector } from './payRules';
 
@@ -59,11 +59,9 @@ export function computeWorkDays<Event extends PunchEvent>(
         rules,
         overridesByDate.get(date) ?? null,
       ),
+      ...getCheckState(pairedDay, signaturesByDate.get(date), now),
       date,
       flags: [],
-      isChecked:
-        signaturesByDate.has(date) &&
-        signaturesByDate.get(date) === getPunchSignature(pairedDay.punches),
       openPunch: runningSession?.inPunch ?? null,
       punches: pairedDay.punches,
       sessions: pairedDay.sessions,

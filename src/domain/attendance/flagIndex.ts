@@ -10,6 +10,16 @@ export interface FlagIndexEntry {
   flag: DayFlag;
 }
 
+/** Keeps `entry` inactive until `checkExpiryTime`, if there is one. */
+function deferEntry(
+  entry: FlagIndexEntry,
+  checkExpiryTime: number | null,
+): FlagIndexEntry {
+  return checkExpiryTime === null
+    ? entry
+    : { ...entry, activeAfter: checkExpiryTime };
+}
+
 /** A session without an out has no flag at first, then a long span, and finally a missing out. */
 function listDayEntries(day: WorkDay<PunchEvent>): FlagIndexEntry[] {
   const { date, flags } = day;
@@ -29,7 +39,7 @@ function listDayEntries(day: WorkDay<PunchEvent>): FlagIndexEntry[] {
       flag: 'long_span',
     });
   }
-  return entries;
+  return entries.map((entry) => deferEntry(entry, day.checkExpiryTime));
 }
 
 /** Returns the unchecked flags that `days`, computed without `now`, have from their last punch on. */

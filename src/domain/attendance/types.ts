@@ -101,6 +101,8 @@ export interface WorkSpan {
 }
 
 export interface WorkDay<Event extends PunchEvent = Punch> extends WorkSpan {
+  /** The last instant of a check that was made while a session was running. */
+  checkExpiryTime: number | null;
   date: string;
   flags: DayFlag[];
   isChecked: boolean;

@@ -32,6 +32,16 @@ export function formatDate(
   return parseDate(date).toFormat(DATE_PATTERNS[style]);
 }
 
+/** Returns `Today` or `Monday 11 January`, with the year when it is not that of `today`. */
+export function formatDayHeading(date: string, today: string): string {
+  if (date === today) {
+    return 'Today';
+  }
+  const { year } = parseDate(date);
+  const dateText = formatDate(date, 'longWeekdayDate');
+  return year === parseDate(today).year ? dateText : `${dateText} ${year}`;
+}
+
 /** Returns `12 Jan`, `11–12 Jan` or `28 Dec – 3 Jan`. */
 export function formatDateRange({ endDate, startDate }: DateRange): string {
   const endText = formatDate(endDate, 'dayMonth');

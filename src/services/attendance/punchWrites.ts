@@ -85,7 +85,7 @@ export async function storePunchEdit(
 ): Promise<void> {
   await updatePunch(transaction, punch.id, {
     // The administrator's time replaces the reading of the changed clock.
-    clockChange: null,
+    clockChange: newValue.rawTime === punch.rawTime ? punch.clockChange : null,
     editedReason: note.reason,
     rawTime: newValue.rawTime,
     type: newValue.type,

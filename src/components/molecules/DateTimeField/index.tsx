@@ -23,6 +23,8 @@ export interface DateTimeFieldProps
       'maximumDate' | 'minimumDate' | 'mode' | 'value'
     > {
   onChange: (value: string) => void;
+  /** Set while nothing is chosen. It is shown in place of `value`, where the picker then opens. */
+  placeholder?: string;
 }
 
 /** Shows a date or a time, and opens the system's picker for it. */
@@ -31,13 +33,15 @@ export function DateTimeField({
   hint,
   label,
   onChange,
+  placeholder,
   ...pickerProps
 }: DateTimeFieldProps) {
   const { DateTimePicker } = useServices();
   const { colors, colorScheme } = useTheme();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { mode, value } = pickerProps;
-  const valueText = mode === 'date' ? formatDate(value) : value;
+  const valueText =
+    placeholder ?? (mode === 'date' ? formatDate(value) : value);
   const Icon = mode === 'date' ? Calendar : Clock;
 
   function openPicker() {
@@ -59,7 +63,9 @@ export function DateTimeField({
             isFocused={isPickerVisible}
           >
             <Column isFlexible>
-              <Typography isTabular>{valueText}</Typography>
+              <Typography isTabular tone={placeholder ? 'mutedText' : 'text'}>
+                {valueText}
+              </Typography>
             </Column>
             <Icon color={colors.link} size={18} />
           </FieldFrame>

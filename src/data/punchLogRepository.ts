@@ -1,0 +1,52 @@
+import type { PunchLogFilter } from '@/domain/attendance/punchLog';
+import type { Punch } from '@/domain/attendance/types';
+import type { SqlValue } from '@/platform/database';
+import type { SqlExecutor } from './database';
+
+import { getEpochDay } from '@/domain/time/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/units';
+
+export type PunchCursor = Pick<Punch, 'id' | 'rawTime'>;
+
+/** No time zone is further from UTC, in either direction. */
+const UTC_OFFSET_LIMIT_MS = 14 * HOUR_MS;
+
+/** SQLite treats a negative limit as none. */
+const NO_LIMIT = -1;
+
+/**
+ * Resolves up to `limit` punches whose local date is in `range`, voided ones
+ * included, latest first, starting after `cursor`.
+ */
+export function listLoggedPunches(
+  executor: SqlExecutor,
+  { employeeId, range }: Omit<PunchLogFilter, 'flags'>,
+  { cursor, limit = NO_LIMIT }: { cursor?: PunchCursor; limit?: number } = {},
+): Promise<Punch[]> {
+  const firstLocalTime = getEpochDay(range.startDate) * DAY_MS;
+  const lastLocalTime = (getEpochDay(range.endDate) + 1) * DAY_MS - 1;
+  // The first condition bounds the index scan; the second one is exact.
+  const conditions = [
+    'rawTime BETWEEN ? AND ?',
+    `rawTime + utcOffsetMin * ${MINUTE_MS} BETWEEN ? AND ?`,
+  ];
+  const params: SqlValue[] = [
+    firstLocalTime - UTC_OFFSET_LIMIT_MS,
+    cursor?.rawTime ?? lastLocalTime + UTC_OFFSET_LIMIT_MS,
+    firstLocalTime,
+    lastLocalTime,
+  ];
+  if (cursor) {
+    conditions.push('(rawTime < ? OR id < ?)');
+    params.push(cursor.rawTime, cursor.id);
+  }
+  if (employeeId !== null) {
+    conditions.push('employeeId = ?');
+    params.push(employeeId);
+  }
+  return executor.execute<Punch>(
+    `SELECT * FROM punches WHERE ${conditions.join(' AND ')}
+     ORDER BY rawTime DESC, id DESC LIMIT ?`,
+    [...params, limit],
+  );
+}

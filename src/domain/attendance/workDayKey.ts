@@ -1,0 +1,5 @@
+/** Identifies one employee's work day. */
+export interface WorkDayKey {
+  date: string;
+  employeeId: string;
+}

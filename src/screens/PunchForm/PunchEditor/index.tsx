@@ -1,0 +1,113 @@
+import type { PunchType } from '@/domain/attendance/types';
+import type { RouteParams } from '@/navigation/types';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { useSavePunch } from '@/hooks/attendance/usePunchCorrections';
+import { useLocalNow } from '@/hooks/clock/useLocalNow';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { Button } from '@/components/atoms';
+import { EmployeeHeading } from '@/components/attendance/EmployeeHeading';
+import { ReasonField } from '@/components/attendance/ReasonField';
+import { ButtonRow, SegmentedControl } from '@/components/molecules';
+import { showSuccessBanner, UnsavedChangesGuard } from '@/components/organisms';
+import { ScreenLayout } from '@/components/templates';
+
+import { punchFormSchema } from '@/domain/attendance/correctionSchemas';
+import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
+import { PUNCH_TYPES } from '@/domain/attendance/types';
+
+import { getDefaultValues } from '../defaultValues';
+import { describePunch } from '../describePunch';
+import { EmployeeField } from '../EmployeeField';
+import { PunchHistory } from '../PunchHistory';
+import { ResultPreview } from '../ResultPreview';
+import { TimeFields } from '../TimeFields';
+import { VoidButton } from '../VoidButton';
+
+const TYPE_OPTIONS = PUNCH_TYPES.map((value) => ({
+  label: PUNCH_ACTION_LABELS[value],
+  value,
+}));
+
+const EDIT_REASONS = ['Punched late', 'Wrong button'];
+const ADD_REASONS: Record<PunchType, string[]> = {
+  in: ['Forgot to clock in', 'Worked off site'],
+  out: ['Forgot to clock out', 'Worked off site'],
+};
+
+export function PunchEditor(params: RouteParams['PunchForm']) {
+  const { date, editedPunch, unpairedPunch } = params;
+  const navigation = useAppNavigation();
+  const today = useLocalNow().date;
+  const savePunch = useSavePunch(editedPunch?.id);
+  const [isVoided, setIsVoided] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: getDefaultValues(params, today),
+    resolver: zodResolver(punchFormSchema),
+  });
+  const { field: type } = useController({ control, name: 'type' });
+  const knownPunch = editedPunch ?? unpairedPunch;
+
+  /** A punch that was added without a day in view opens its day, where its other half can be added. */
+  function leaveScreen() {
+    showSuccessBanner(isVoided ? 'Punch voided' : 'Punch saved');
+    if (savePunch.data && !knownPunch && date === undefined) {
+      navigation.replace('WorkDay', savePunch.data);
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        <ButtonRow>
+          {editedPunch && (
+            <VoidButton
+              onVoided={() => setIsVoided(true)}
+              punch={editedPunch}
+            />
+          )}
+          <Button
+            isBusy={savePunch.isPending || savePunch.isSuccess}
+            label="Save"
+            onPress={handleSubmit((fields) => savePunch.mutate(fields))}
+          />
+        </ButtonRow>
+      }
+      title={editedPunch ? 'Edit punch' : 'Add a punch'}
+    >
+      {knownPunch ? (
+        <EmployeeHeading
+          employeeId={knownPunch.employeeId}
+          subtitle={describePunch(knownPunch)}
+        />
+      ) : (
+        <EmployeeField control={control} />
+      )}
+      <SegmentedControl
+        label="Type"
+        onChange={type.onChange}
+        options={TYPE_OPTIONS}
+        value={type.value}
+      />
+      <TimeFields control={control} unpairedPunch={unpairedPunch} />
+      <ResultPreview control={control} editedPunch={editedPunch} />
+      <ReasonField
+        control={control}
+        name="reason"
+        suggestions={editedPunch ? EDIT_REASONS : ADD_REASONS[type.value]}
+      />
+      {editedPunch && <PunchHistory punch={editedPunch} />}
+      <UnsavedChangesGuard
+        isDirty={formState.isDirty}
+        isSaved={savePunch.isSuccess || isVoided}
+        onSaved={leaveScreen}
+      />
+    </ScreenLayout>
+  );
+}

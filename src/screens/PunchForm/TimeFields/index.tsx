@@ -1,0 +1,74 @@
+import type { Control } from 'react-hook-form';
+import type { PunchFields } from '@/domain/attendance/correctionSchemas';
+import type { Punch } from '@/domain/attendance/types';
+
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useLocalNow } from '@/hooks/clock/useLocalNow';
+
+import { ButtonRow, DateTimeField } from '@/components/molecules';
+
+import { getPairingDate } from '@/domain/attendance/punchTime';
+import { formatClockTime } from '@/domain/time/format';
+import { HOUR_MS } from '@/domain/time/units';
+
+/** For a missing punch, the picker opens this far from the unpaired one. */
+const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
+
+interface TimeFieldsProps {
+  control: Control<PunchFields>;
+  unpairedPunch?: Punch;
+}
+
+function getPickerStartTime({ rawTime, type, utcOffsetMin }: Punch): string {
+  const distanceMs = type === 'in' ? TYPICAL_SHIFT_MS : -TYPICAL_SHIFT_MS;
+  return formatClockTime(rawTime + distanceMs, utcOffsetMin);
+}
+
+export function TimeFields({ control, unpairedPunch }: TimeFieldsProps) {
+  const now = useLocalNow();
+  const { field: date } = useController({ control, name: 'date' });
+  const { field: time, fieldState } = useController({
+    control,
+    name: 'clockTime',
+  });
+  const [isDateChosen, setIsDateChosen] = useState(false);
+  const hasTime = time.value !== '';
+  const pickerStartTime = unpairedPunch
+    ? getPickerStartTime(unpairedPunch)
+    : formatClockTime(now.time, now.utcOffsetMin);
+
+  function changeDate(newDate: string) {
+    setIsDateChosen(true);
+    date.onChange(newDate);
+  }
+
+  /** Until a date is chosen, the date follows the time across midnight. */
+  function changeTime(clockTime: string) {
+    time.onChange(clockTime);
+    if (unpairedPunch && !isDateChosen) {
+      date.onChange(getPairingDate(unpairedPunch, clockTime));
+    }
+  }
+
+  return (
+    <ButtonRow>
+      <DateTimeField
+        label="Date"
+        maximumDate={now.date}
+        mode="date"
+        onChange={changeDate}
+        value={date.value}
+      />
+      <DateTimeField
+        errorMessage={fieldState.error?.message}
+        label="Time"
+        mode="time"
+        onChange={changeTime}
+        placeholder={hasTime ? undefined : 'Choose'}
+        value={hasTime ? time.value : pickerStartTime}
+      />
+    </ButtonRow>
+  );
+}

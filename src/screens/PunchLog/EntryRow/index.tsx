@@ -1,0 +1,65 @@
+import type { DayFlag } from '@/domain/attendance/types';
+import type { PunchLogEntry } from '@/services/attendance/loadPunchLogPage';
+
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { IconCircle } from '@/components/atoms';
+import { FLAG_ICONS } from '@/components/attendance/appearance';
+import { PunchRow } from '@/components/attendance/PunchRow';
+import { ListRow } from '@/components/molecules';
+
+import {
+  DAY_FLAG_LABELS,
+  PUNCH_METHOD_LABELS,
+  PUNCH_TYPE_LABELS,
+} from '@/domain/attendance/labels';
+import { getPunchDate } from '@/domain/attendance/punchLog';
+
+export function EntryRow({ entry }: { entry: PunchLogEntry }) {
+  const navigation = useAppNavigation();
+  const { employeeName, punch, workDate } = entry;
+  const details = [
+    PUNCH_TYPE_LABELS[punch.type],
+    PUNCH_METHOD_LABELS[punch.method],
+  ];
+  if (getPunchDate(punch) > workDate) {
+    details.push('night shift');
+  }
+  return (
+    <PunchRow
+      details={details}
+      entry={entry}
+      onPress={() =>
+        navigation.navigate('WorkDay', {
+          date: workDate,
+          employeeId: punch.employeeId,
+        })
+      }
+      title={employeeName}
+    />
+  );
+}
+
+export function MissingPunchRow({
+  entry,
+  flag,
+}: {
+  entry: PunchLogEntry;
+  flag: DayFlag;
+}) {
+  const navigation = useAppNavigation();
+  const { employeeName, isChecked, punch } = entry;
+  const { icon, tone } = FLAG_ICONS[flag];
+  const label = DAY_FLAG_LABELS[flag];
+  return (
+    <ListRow
+      hasChevron={false}
+      leading={<IconCircle icon={icon} tone={isChecked ? 'mutedText' : tone} />}
+      onPress={() => navigation.navigate('PunchForm', { unpairedPunch: punch })}
+      subtitle={isChecked ? `${label} · checked` : label}
+      title={employeeName}
+      value="Add"
+      valueTone="link"
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { PunchLogFilter } from '@/domain/attendance/punchLog';
+
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/atoms';
+
+import { DateFilter } from '../DateFilter';
+import { EmployeeFilter } from '../EmployeeFilter';
+import { ProblemFilter } from '../ProblemFilter';
+
+interface FilterBarProps {
+  filter: PunchLogFilter;
+  onChange: (filter: PunchLogFilter) => void;
+}
+
+export function FilterBar({ filter, onChange }: FilterBarProps) {
+  return (
+    <Row gap={0} style={styles.bar}>
+      <EmployeeFilter
+        employeeId={filter.employeeId}
+        onChange={(employeeId) => onChange({ ...filter, employeeId })}
+      />
+      <DateFilter
+        onChange={(range) => onChange({ ...filter, range })}
+        range={filter.range}
+      />
+      <ProblemFilter
+        flags={filter.flags}
+        onChange={(flags) => onChange({ ...filter, flags })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { columnGap: 8, flexWrap: 'wrap', marginVertical: -4 },
+});

@@ -1,0 +1,16 @@
+import type { SqlExecutor } from '@/data/database';
+import type { WorkDay } from '@/domain/attendance/types';
+import type { WorkDayKey } from '@/domain/attendance/workDayKey';
+
+import { loadEmployeeWorkDays } from './loadWorkDays';
+
+/** Resolves null when no punch belongs to `date`. */
+export async function findWorkDay(
+  executor: SqlExecutor,
+  { date, employeeId }: WorkDayKey,
+  now: number,
+): Promise<WorkDay | null> {
+  const range = { endDate: date, startDate: date };
+  const days = await loadEmployeeWorkDays(executor, employeeId, range, now);
+  return days.at(0) ?? null;
+}

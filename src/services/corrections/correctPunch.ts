@@ -1,0 +1,91 @@
+import type { SqlExecutor } from '@/data/database';
+import type { PunchFields } from '@/domain/attendance/correctionSchemas';
+import type { Punch } from '@/domain/attendance/types';
+import type { WorkDayKey } from '@/domain/attendance/workDayKey';
+import type { AppServices } from '@/services/appServices';
+
+import { getPunch, listPunches } from '@/data/punchRepository';
+import { getSettings } from '@/data/settingsRepository';
+import { loadPunchEntries } from '@/services/attendance/loadPunchEntries';
+import {
+  storeManualPunch,
+  storePunchEdit,
+  storePunchVoid,
+} from '@/services/attendance/punchWrites';
+import { UserError } from '@/utils/errors';
+
+import { resolvePunchTime } from './resolvePunchTime';
+
+type Services = Pick<AppServices, 'clock' | 'database'>;
+
+async function getCorrectablePunch(
+  transaction: SqlExecutor,
+  punchId: number,
+): Promise<Punch> {
+  const punch = await getPunch(transaction, punchId);
+  if (punch.voidedAt !== null) {
+    throw new UserError('This punch has already been voided.');
+  }
+  return punch;
+}
+
+/** Stores a manual punch and resolves its work day. An identical punch is refused. */
+export function addPunch(
+  { clock, database }: Services,
+  fields: PunchFields,
+): Promise<WorkDayKey> {
+  const { employeeId, reason, type } = fields;
+  return database.runTransaction(async (transaction) => {
+    const { time } = await resolvePunchTime(transaction, clock, fields);
+    const simultaneousPunches = await listPunches(transaction, [employeeId], {
+      endTime: time.rawTime + 1,
+      startTime: time.rawTime,
+    });
+    if (simultaneousPunches.some((other) => other.type === type)) {
+      throw new UserError('This punch is already in the log.');
+    }
+    const { mode } = await getSettings(transaction);
+    const now = clock.getTime();
+    const punch = await storeManualPunch(
+      transaction,
+      { ...time, deviceMode: mode, employeeId, type },
+      { correctedAt: now, reason },
+    );
+    const [{ workDate }] = await loadPunchEntries(transaction, [punch], now);
+    return { date: workDate, employeeId };
+  });
+}
+
+/** Changes the type, date or time of a punch. Its employee never changes. */
+export function editPunch(
+  { clock, database }: Services,
+  { punchId, ...fields }: PunchFields & { punchId: number },
+): Promise<void> {
+  const { reason, type } = fields;
+  return database.runTransaction(async (transaction) => {
+    const punch = await getCorrectablePunch(transaction, punchId);
+    const { time } = await resolvePunchTime(transaction, clock, fields, punch);
+    if (type === punch.type && time.rawTime === punch.rawTime) {
+      throw new UserError('Change the type, the date or the time first.');
+    }
+    await storePunchEdit(
+      transaction,
+      punch,
+      { ...time, type },
+      { correctedAt: clock.getTime(), reason },
+    );
+  });
+}
+
+export function voidPunch(
+  { clock, database }: Services,
+  { punchId, reason }: { punchId: number; reason: string },
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const punch = await getCorrectablePunch(transaction, punchId);
+    await storePunchVoid(transaction, punch, {
+      correctedAt: clock.getTime(),
+      reason,
+    });
+  });
+}
