@@ -31,6 +31,7 @@ const reactNativeOptions = {
     '@shopify/flash-list/jestSetup',
     'react-native-gesture-handler/jestSetup',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/setupUi.ts'],
 };
 
 /** Runs the tests of src/native/ as `platform`, against mocks of the native modules. */
@@ -39,7 +40,10 @@ function createNativeProject(platform) {
     ...reactNativeOptions,
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setupUi.ts',
+      '<rootDir>/test/native/setup.ts',
+    ],
     testMatch: ['<rootDir>/src/native/**/__tests__/*.test.{ts,tsx}'],
     transform: {
       ...commonOptions.transform,
