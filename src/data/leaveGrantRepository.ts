@@ -2,7 +2,7 @@ import type { GrantFields } from '@/domain/leave/schemas';
 import type { LeaveGrant } from '@/domain/leave/types';
 import type { SqlExecutor } from './database';
 
-import { buildPlaceholders, insertRow, updateRow } from './sql';
+import { buildPlaceholders, insertRow, insertRows, updateRow } from './sql';
 
 export function listLeaveGrants(
   executor: SqlExecutor,
@@ -22,6 +22,13 @@ export function insertLeaveGrant(
   grant: Omit<LeaveGrant, 'id'>,
 ): Promise<string> {
   return insertRow(executor, 'leaveGrants', grant);
+}
+
+export function insertLeaveGrants(
+  executor: SqlExecutor,
+  grants: Omit<LeaveGrant, 'id'>[],
+): Promise<void> {
+  return insertRows(executor, 'leaveGrants', grants);
 }
 
 export function updateLeaveGrant(

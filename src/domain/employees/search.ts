@@ -15,7 +15,7 @@ const BASE_LETTERS: Record<string, string> = {
 };
 
 /** Returns `text` in lower case, without accents or apostrophes. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFKD')

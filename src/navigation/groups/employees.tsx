@@ -2,6 +2,7 @@ import { CardPrintScreen } from '@/screens/CardPrint';
 import { EmployeeCardScreen } from '@/screens/EmployeeCard';
 import { EmployeeDetailScreen } from '@/screens/EmployeeDetail';
 import { EmployeeFormScreen } from '@/screens/EmployeeForm';
+import { EmployeeImportScreen } from '@/screens/EmployeeImport';
 import { EmployeeListScreen } from '@/screens/EmployeeList';
 import { EmployeePinScreen } from '@/screens/EmployeePin';
 
@@ -27,6 +28,7 @@ export const employeeScreens = {
       <Stack.Screen component={EmployeePinScreen} name="EmployeePin" />
       <Stack.Screen component={EmployeeCardScreen} name="EmployeeCard" />
       <Stack.Screen component={CardPrintScreen} name="CardPrint" />
+      <Stack.Screen component={EmployeeImportScreen} name="EmployeeImport" />
     </>
   ),
 };

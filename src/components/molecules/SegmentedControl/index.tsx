@@ -11,7 +11,8 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   onChange: (value: Value) => void;
   options: readonly { label: string; value: Value }[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
 }
 
 export function SegmentedControl<Value extends string>({
