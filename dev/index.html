@@ -12,7 +12,7 @@
   </head>
   <body>
     <div id="app"></div>
-    <div id="panel"></div>
+    <div id="panel" popover="manual"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

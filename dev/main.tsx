@@ -7,6 +7,8 @@ import { openPreviewDatabase } from './database/previewDatabase';
 import { activity } from './device/activity';
 import { updateDeviceState } from './device/deviceState';
 import { setFontScale } from './device/fontScale';
+import { launchOptions } from './device/launchOptions';
+import { mountPanel } from './panel/mountPanel';
 import { seedDevice } from './seedDevice';
 import { advanceTime, clock, shiftWallClock } from './services/clock';
 import { createPreviewServices } from './services/previewServices';
@@ -36,6 +38,10 @@ window.preview = {
   showSimulation,
   updateDeviceState,
 };
+
+if (!launchOptions.isPanelHidden) {
+  mountPanel(getElement('panel'));
+}
 
 createRoot(getElement('app')).render(
   <App services={createPreviewServices(connection)} />,

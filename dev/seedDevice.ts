@@ -11,11 +11,11 @@ import { createPreviewServices } from './services/previewServices';
 
 /** Stores the workplace that the launch options or the URL select. */
 export async function seedDevice(connection: SqlConnection): Promise<void> {
+  const database = await openDatabase(connection);
   if (seedName === 'empty') {
     return;
   }
   const services = createPreviewServices(connection);
-  const database = await openDatabase(connection);
   // The faces were enrolled before any simulated key fault.
   const keyStore = { ...services.keyStore, readKey: readStoredKey };
   const workplace =

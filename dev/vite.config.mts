@@ -5,7 +5,7 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
-import { ADMIN_PIN, EMPLOYEE_PIN } from './seed/credentials';
+import demoPins from './seed/demoPins.json' with { type: 'json' };
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
 
@@ -51,8 +51,8 @@ function printDemoPins(): Plugin {
       server.printUrls = () => {
         printUrls();
         server.config.logger.info(`
-  Admin PIN      ${ADMIN_PIN}
-  Employee PIN   ${EMPLOYEE_PIN}
+  Admin PIN      ${demoPins.adminPin}
+  Employee PIN   ${demoPins.employeePin}
   Fresh install  add ?seed=empty to the URL
   Personal mode  add ?seed=personal to the URL
 `);

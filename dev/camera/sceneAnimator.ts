@@ -39,6 +39,11 @@ export function createSceneAnimator() {
 
   return (fixedFields: Partial<Scene>, screenText: string): Scene => {
     const isSamePerson = fixedFields.identity === scene.identity;
+    if (isSamePerson && fixedFields.isPhoto && !scene.isPhoto) {
+      // The person leaves before their photo appears, so that it does not inherit their blink.
+      scene = DEFAULT_SCENE;
+      return scene;
+    }
     frameIndex = isSamePerson ? (frameIndex + 1) % BLINK_PERIOD_FRAME_COUNT : 0;
     const targetPose =
       PROMPTED_POSES.find(({ prompt }) => screenText.includes(prompt)) ??

@@ -1,6 +1,10 @@
 import { storageKey } from '../device/launchOptions';
+import { createObservable } from '../device/observable';
 
 const STORE_NAME = 'files';
+
+/** Increases with each save. */
+export const databaseRevision = createObservable(0);
 
 const storagePromise = new Promise<IDBDatabase>((resolve, reject) => {
   const request = indexedDB.open('clockface');
@@ -30,6 +34,7 @@ export function readDatabaseFile(): Promise<Uint8Array | undefined> {
 
 export async function saveDatabaseFile(bytes: Uint8Array): Promise<void> {
   await runRequest((store) => store.put(bytes, storageKey));
+  databaseRevision.setValue(databaseRevision.getValue() + 1);
 }
 
 export function deleteDatabaseFile(): Promise<void> {

@@ -15,12 +15,18 @@ export interface DeviceState {
   cameraSource: 'automatic' | 'simulated' | 'webcam';
   /** Added to both clocks. */
   elapsedOffsetMs: number;
+  /** The screen size on a wide window. */
+  frame: 'phone' | 'small' | 'tablet';
   hasCameraError: boolean;
   /** Makes the user dismiss every share sheet and save dialog. */
   isDeliveryCancelled: boolean;
+  /** Makes the figure take the name on the enrolment screen as its identity. */
+  isFollowingEnrolment: boolean;
   isStorageFull: boolean;
   keyFault: 'missing' | 'unreadable' | null;
   keyHex: string;
+  /** How many identities the panel has added. */
+  newPersonCount: number;
   /** The QR code that is held up to the simulated camera. */
   qrText: string | null;
   /** The figure blinks unless `areEyesOpen` is set, and follows prompts unless the angles are. */

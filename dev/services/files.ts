@@ -34,18 +34,21 @@ async function createOutputFile(
   };
 }
 
-function openFileChooser(): Promise<File | undefined> {
+/** Resolves an empty array when the user cancels. */
+export function openFileChooser(
+  options: { accept?: string; multiple?: boolean } = {},
+): Promise<File[]> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
-    input.type = 'file';
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
+    Object.assign(input, { ...options, type: 'file' });
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
 }
 
 async function pickInputFile(): Promise<InputFile | null> {
-  const file = await openFileChooser();
+  const file = (await openFileChooser()).at(0);
   if (file === undefined) {
     return null;
   }

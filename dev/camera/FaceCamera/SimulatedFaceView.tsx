@@ -2,7 +2,7 @@ import type { FaceCameraProps } from '@/platform/camera';
 
 import { useState } from 'react';
 
-import { deviceState } from '../../device/deviceState';
+import { deviceState, updateDeviceState } from '../../device/deviceState';
 import { DEFAULT_SCENE } from '../../simulation/scene';
 import { Figure } from '../Figure';
 import { deliverScene } from '../models';
@@ -11,8 +11,19 @@ import { useFrameLoop } from '../useFrameLoop';
 
 const MIN_FRAME_INTERVAL_MS = 80;
 
+/** The title and the progress of the enrolment screen. */
+const ENROLMENT_PATTERN = /^Enrol (.+)$[^]*\d captured/m;
+
 function readScreenText(): string {
   return document.getElementById('app')?.innerText ?? '';
+}
+
+function followEnrolment(screenText: string): void {
+  const { isFollowingEnrolment, scene } = deviceState.getValue();
+  const name = ENROLMENT_PATTERN.exec(screenText)?.[1];
+  if (isFollowingEnrolment && name !== undefined && name !== scene.identity) {
+    updateDeviceState({ scene: { ...scene, identity: name } });
+  }
 }
 
 export function SimulatedFaceView({
@@ -28,10 +39,9 @@ export function SimulatedFaceView({
 
   useFrameLoop(
     () => {
-      const nextScene = animateScene(
-        deviceState.getValue().scene,
-        readScreenText(),
-      );
+      const screenText = readScreenText();
+      followEnrolment(screenText);
+      const nextScene = animateScene(deviceState.getValue().scene, screenText);
       setScene(nextScene);
       return deliverScene(nextScene, onFrame);
     },

@@ -56,7 +56,7 @@ export function Figure({ scene }: { scene: Scene }) {
       {scene.identity !== null && (
         <g ref={groupRef}>
           {scene.hasSecondFace && (
-            <g transform="translate(130 -50) scale(0.85)">
+            <g opacity={0.7} transform="translate(135 -50) scale(0.8)">
               <Person areEyesOpen pitchDeg={0} yawDeg={10} />
             </g>
           )}

@@ -4,7 +4,6 @@ import { DateTime } from 'luxon';
 import { useState } from 'react';
 
 import { Button, TextBox } from '@/components/atoms';
-import { ButtonRow } from '@/components/molecules';
 import { ModalSheet } from '@/components/organisms';
 
 import { ALL_DATES, isDateInRange } from '@/domain/time/dates';
@@ -35,14 +34,11 @@ function PickerSheet({
   return (
     <ModalSheet
       footer={
-        <ButtonRow>
-          <Button label="Cancel" onPress={onCancel} variant="secondary" />
-          <Button
-            isDisabled={!isValid}
-            label="OK"
-            onPress={() => onConfirm(text)}
-          />
-        </ButtonRow>
+        <Button
+          isDisabled={!isValid}
+          label="OK"
+          onPress={() => onConfirm(text)}
+        />
       }
       onClose={onCancel}
       title={`Select ${mode}`}

@@ -46,6 +46,7 @@ export class Device {
       ...this.launchOptions,
       initialState: {
         cameraSource: 'simulated',
+        isFollowingEnrolment: false,
         scene: {},
         ...this.launchOptions.initialState,
         ...state,
