@@ -1,6 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import {
+  MutationCache,
+  notifyManager,
+  QueryClient,
+} from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,6 +17,10 @@ declare module '@tanstack/react-query' {
   }
 }
 
+// The default scheduler is a timeout, so the second tap of a double tap could
+// reach a button before the pending mutation has disabled it.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
+
 const ALL_QUERY_KEYS: QueryKey[] = [[]];
 
 /** A mutation refreshes the visible queries before it resolves, and reports its failure to `onError`. */
@@ -23,7 +31,6 @@ export function createQueryClient(
     defaultOptions: {
       // Variables can hold a PIN or a passphrase, so a finished mutation is not cached.
       mutations: { gcTime: 0, networkMode: 'always' },
-
       queries: {
         networkMode: 'always',
         retry: false,

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { TextVariant, Theme } from '@/assets/theme';
 
+import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/theme';
@@ -53,12 +54,23 @@ export function Button({
     theme,
     isDisabled ? 'disabled' : variant,
   );
+  const isPressedInTask = useRef(false);
+
+  // A busy JavaScript thread receives both taps of a double tap in one task, with no render between them.
+  function handlePress() {
+    if (!isPressedInTask.current) {
+      isPressedInTask.current = true;
+      void Promise.resolve().then(() => (isPressedInTask.current = false));
+      onPress();
+    }
+  }
+
   return (
     <Touchable
       aria-busy={isBusy}
       aria-label={label}
       disabled={isDisabled || isBusy}
-      onPress={onPress}
+      onPress={handlePress}
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: fill ?? theme.colors.outline },
