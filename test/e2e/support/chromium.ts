@@ -8,6 +8,24 @@ const EXECUTABLE_NAMES = [
   'chrome.exe',
 ];
 
+const DISABLED_FEATURES = [
+  // Each window preloads these pages, which costs a second of CPU time for each test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own list, of which these affect navigation or use the network.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidatePaths = CHROMIUM_PATH
@@ -32,6 +50,10 @@ function findChromium(): string {
 
 export const chromiumLaunchOptions = {
   // Playwright's own arguments already disable background networking, updates and sync.
-  args: ['--disable-gpu', '--disable-quic'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  ],
   executablePath: findChromium(),
 };

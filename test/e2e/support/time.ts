@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { resolveLocalTime } from '@/domain/time/localTime';
 
 /** Its UTC offset is 0 in January. */
@@ -14,4 +16,13 @@ export function parseDateTime(dateTime: string): number {
     throw new RangeError(`dateTime is ${dateTime}, expected yyyy-MM-dd HH:mm`);
   }
   return rawTime;
+}
+
+/** Stops the page's clocks and timers. `page.clock.runFor` then advances them. */
+export async function pauseClock(page: Page) {
+  const time = await page.evaluate(() => Date.now());
+  // `pauseAt` rejects a past time, so the time is fixed first.
+  await page.clock.setFixedTime(time);
+  await page.clock.pauseAt(time);
+  await page.clock.setSystemTime(time);
 }

@@ -2,6 +2,8 @@ import type { CDPSession, Page } from '@playwright/test';
 
 import path from 'node:path';
 
+import { pauseClock } from '../../e2e/support/time';
+
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 
 /** `onLayout` alternates between the browser's rendering and timers, so a layout settles in several passes. */
@@ -34,15 +36,6 @@ const DISPLAYS: (typeof PHONE)[] = [
     viewport: { height: 820, width: 1180 },
   },
 ];
-
-/** Stops the page's timers, so that a state that lasts a few seconds survives every capture. */
-async function pauseClock(page: Page) {
-  const time = await page.evaluate(() => Date.now());
-  // `pauseAt` rejects a past time, so the time is fixed first.
-  await page.clock.setFixedTime(time);
-  await page.clock.pauseAt(time);
-  await page.clock.setSystemTime(time);
-}
 
 /** The paused clock holds `requestAnimationFrame`, but not the end of an animation. */
 function waitForFrame(page: Page) {
@@ -77,6 +70,7 @@ export async function createScreenCapturer(page: Page) {
   });
 
   return async (name: string) => {
+    // A state that lasts a few seconds must survive every capture.
     await pauseClock(page);
     await page.clock.runFor(ENTRY_TRANSITION_MS);
     for (const display of DISPLAYS) {
