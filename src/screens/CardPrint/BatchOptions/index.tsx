@@ -3,8 +3,8 @@ import type { PrintBatch } from '@/domain/employees/cards';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 
-import { Column } from '@/components/atoms';
-import { ChoiceCard, Section } from '@/components/molecules';
+import { Section } from '@/components/molecules';
+import { ChoiceGroup } from '@/components/settings/ChoiceGroup';
 
 import { formatCount } from '@/utils/text';
 
@@ -21,18 +21,17 @@ export function BatchOptions({
 }: BatchOptionsProps) {
   return (
     <Section title="Whose cards">
-      <Column aria-label="Whose cards" role="radiogroup">
-        {batches.map(({ employees, label }) => (
-          <ChoiceCard
-            description={formatCount(employees.length, 'card')}
-            icon={employees.some(({ qrToken }) => qrToken) ? Users : UserPlus}
-            isSelected={label === selectedLabel}
-            key={label}
-            onPress={() => onSelect(label)}
-            title={label}
-          />
-        ))}
-      </Column>
+      <ChoiceGroup
+        choices={batches.map(({ employees, label }) => ({
+          description: formatCount(employees.length, 'card'),
+          icon: employees.some(({ qrToken }) => qrToken) ? Users : UserPlus,
+          title: label,
+          value: label,
+        }))}
+        label="Whose cards"
+        onChange={onSelect}
+        value={selectedLabel}
+      />
     </Section>
   );
 }

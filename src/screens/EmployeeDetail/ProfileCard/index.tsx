@@ -1,5 +1,4 @@
 import type { CurrentShift } from '@/domain/attendance/currentShift';
-import type { Punch } from '@/domain/attendance/types';
 import type { EmployeeOverview } from '@/services/employees/loadEmployeeOverview';
 
 import { StyleSheet } from 'react-native';
@@ -17,20 +16,7 @@ import {
 } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 
-import { formatClockTime, formatDate } from '@/domain/time/format';
-import { getLocalDate } from '@/domain/time/localTime';
-
-/** Returns `08:53`, or `Mon 11 Jan, 21:56` for a punch that is not from `today`. */
-function formatPunchTime(
-  { rawTime, utcOffsetMin }: Punch,
-  today: string,
-): string {
-  const date = getLocalDate(rawTime, utcOffsetMin);
-  const clockTime = formatClockTime(rawTime, utcOffsetMin);
-  return date === today
-    ? clockTime
-    : `${formatDate(date, 'shortWeekdayDate')}, ${clockTime}`;
-}
+import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
 
 function ShiftPill({ shift }: { shift: CurrentShift }) {
   const { date } = useLocalNow();
