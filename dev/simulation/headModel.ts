@@ -29,6 +29,7 @@ function buildHead(areEyesOpen: boolean): Landmarks {
     leftEyeTop: { x: 0.18, y: EYE_Y - eyelidOffset, z },
     mouthLeft: { x: 0.144, y: 0.216, z },
     mouthRight: { x: -0.144, y: 0.216, z },
+    noseBase: { x: 0, y: 0.1, z: -0.15 },
     noseTip: { x: 0, y: 0.06, z: -0.27 },
     rightCheek: { x: -0.42, y: 0, z: 0.15 },
     rightEyeBottom: { x: -0.18, y: EYE_Y + eyelidOffset, z },

@@ -1,4 +1,4 @@
-import type { Scene } from '../../dev/simulation/scene';
+import type { Scene } from '@dev/simulation/scene';
 
 export type Clip = Partial<Scene>[];
 

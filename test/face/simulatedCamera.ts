@@ -2,8 +2,8 @@ import type { CameraFrame } from '@/platform/cameraFrame';
 import type { Clip } from './scenes';
 
 import { createFaceAnalyzer } from '@/face/faceAnalyzer';
+import { createFaceSimulator } from '@dev/simulation/faceSimulator';
 
-import { createFaceSimulator } from '../../dev/simulation/faceSimulator';
 import { FRAME_INTERVAL_MS } from './scenes';
 
 interface Session<State> {

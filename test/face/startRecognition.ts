@@ -3,8 +3,8 @@ import type { Clip } from './scenes';
 
 import { buildGallery } from '@/face/matching/gallery';
 import { createRecognitionSession } from '@/face/recognition/recognitionSession';
+import { getTemplateVectors } from '@dev/simulation/identityVectors';
 
-import { getTemplateVectors } from '../../dev/simulation/identityVectors';
 import { createSimulatedCamera } from './simulatedCamera';
 
 export const ALICE = { identity: 'alice' };

@@ -1,21 +1,20 @@
 import type { Crop } from './geometry';
 import type { Landmarks } from './landmarks';
 
-import { computeCentroid, fitCrop } from './geometry';
+import { fitCrop } from './geometry';
 import { getEyeCenters } from './landmarks';
 
 export const EMBEDDING_INPUT = { maxValue: 255, minValue: 0, size: 150 };
 
-/** The right eye, left eye and mouth centres in crop coordinates. */
+/** The right eye, the left eye and the base of the nose, in crop coordinates. */
 const ALIGNMENT_TEMPLATE = [
-  { x: 0.315, y: 0.31 },
-  { x: 0.685, y: 0.31 },
-  { x: 0.5, y: 0.7244 },
+  { x: 0.32, y: 0.295 },
+  { x: 0.68, y: 0.295 },
+  { x: 0.5, y: 0.57 },
 ];
 
 /** Returns the crop that puts the face where the embedding model expects it. */
 export function getAlignedCrop(landmarks: Landmarks): Crop {
   const { leftEye, rightEye } = getEyeCenters(landmarks);
-  const mouth = computeCentroid([landmarks.mouthLeft, landmarks.mouthRight]);
-  return fitCrop(ALIGNMENT_TEMPLATE, [rightEye, leftEye, mouth]);
+  return fitCrop(ALIGNMENT_TEMPLATE, [rightEye, leftEye, landmarks.noseBase]);
 }

@@ -9,7 +9,7 @@ import type { FacePose } from './pose';
 const MIN_FACE_SIZE_FRACTION = 0.18;
 const MIN_FACE_SIZE_PX = 60;
 /** Low enough that dark skin in ordinary indoor light passes. */
-const MIN_BRIGHTNESS = 0.1;
+const MIN_BRIGHTNESS = 0.08;
 const MIN_SHARPNESS = 0.5;
 const MAX_YAW_DEG = 35;
 const MAX_PITCH_DEG = 40;

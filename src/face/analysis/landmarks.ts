@@ -20,6 +20,7 @@ export const MESH_INDEXES = {
   leftEyeTop: 386,
   mouthLeft: 291,
   mouthRight: 61,
+  noseBase: 2,
   noseTip: 1,
   rightCheek: 234,
   rightEyeBottom: 145,

@@ -1,7 +1,7 @@
 import type { Quad } from './geometry';
 import type { Landmark, Landmarks } from './landmarks';
 
-import { computeDistance, mapByHomography } from './geometry';
+import { computeCentroid, computeDistance, mapByHomography } from './geometry';
 import { getEyeCenters } from './landmarks';
 
 /** The right eye, left eye, left mouth corner and right mouth corner of a frontal face. */
@@ -13,6 +13,8 @@ const FRONTAL_QUAD: Quad = [
 ];
 
 export interface FacePose {
+  /** The distance from the eyes to the mouth over that between the eyes. */
+  faceAspectRatio: number;
   /** Eye height over eye width. */
   leftEyeAspectRatio: number;
   /**
@@ -41,7 +43,11 @@ export function measurePose(landmarks: Landmarks): FacePose {
     landmarks.mouthLeft,
     landmarks.mouthRight,
   ];
+  const mouth = computeCentroid([landmarks.mouthLeft, landmarks.mouthRight]);
   return {
+    faceAspectRatio:
+      computeDistance(computeCentroid([leftEye, rightEye]), mouth) /
+      computeDistance(leftEye, rightEye),
     leftEyeAspectRatio:
       computeDistance(landmarks.leftEyeTop, landmarks.leftEyeBottom) /
       computeDistance(landmarks.leftEyeInner, landmarks.leftEyeOuter),

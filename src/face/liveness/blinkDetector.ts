@@ -6,7 +6,7 @@ import { computeMovement } from '../analysis/geometry';
 import { computeMedian } from '../statistics';
 
 /** Openness is an eye's aspect ratio over its recent value when open. */
-const MAX_CLOSED_OPENNESS = 0.7;
+const MAX_CLOSED_OPENNESS = 0.75;
 const MIN_OPEN_OPENNESS = 0.85;
 const BASELINE_SAMPLE_COUNT = 5;
 /** From the last frame with open eyes to the next. */
@@ -15,9 +15,17 @@ const MAX_BLINK_DURATION_MS = 600;
 /** Moving a photo blurs it, which can read as closed eyes. */
 const MAX_BOX_MOVEMENT = 0.1;
 const MAX_NOSE_OFFSET_CHANGE = 0.06;
+/** Tilting a photo narrows its eyes, but also the rest of its face. */
+const MAX_FACE_ASPECT_CHANGE = 0.08;
+const MIN_FACE_ASPECT_RATIO = 0.8;
+const MAX_PITCH_CHANGE_DEG = 6;
 
 function isSteady(from: Face, to: Face): boolean {
+  const aspectChange = to.pose.faceAspectRatio / from.pose.faceAspectRatio - 1;
   return (
+    Math.abs(aspectChange) < MAX_FACE_ASPECT_CHANGE &&
+    to.pose.faceAspectRatio >= MIN_FACE_ASPECT_RATIO &&
+    Math.abs(to.pose.pitchDeg - from.pose.pitchDeg) < MAX_PITCH_CHANGE_DEG &&
     computeMovement(from.box, to.box) < MAX_BOX_MOVEMENT &&
     Math.abs(to.pose.noseOffset - from.pose.noseOffset) < MAX_NOSE_OFFSET_CHANGE
   );

@@ -1,10 +1,10 @@
-import type { Clip } from '../../../../test/face/scenes';
+import type { Clip } from '@test/face/scenes';
 
 import { buildGallery, findConflictingEmployee } from '@/face/matching/gallery';
+import { getTemplateVectors } from '@dev/simulation/identityVectors';
+import { holdScene } from '@test/face/scenes';
+import { createSimulatedCamera } from '@test/face/simulatedCamera';
 
-import { getTemplateVectors } from '../../../../dev/simulation/identityVectors';
-import { holdScene } from '../../../../test/face/scenes';
-import { createSimulatedCamera } from '../../../../test/face/simulatedCamera';
 import {
   createEnrolmentSession,
   INITIAL_ENROLMENT_STATE,

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
-import { getIdentityVector } from '../../../../dev/simulation/identityVectors';
+import { getIdentityVector } from '@dev/simulation/identityVectors';
 import {
   buildGalleryOf,
   buildTemplateVectors,
   buildVector,
-} from '../../../../test/face/vectors';
+} from '@test/face/vectors';
+
 import {
   buildGallery,
   findConflictingEmployee,

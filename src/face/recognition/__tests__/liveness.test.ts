@@ -1,13 +1,9 @@
-import type { Clip } from '../../../../test/face/scenes';
+import type { Clip } from '@test/face/scenes';
 import type { RecognitionOptions } from '../types';
 
-import { buildBlink, buildTurn, holdScene } from '../../../../test/face/scenes';
-import {
-  ALICE,
-  BOB,
-  startRecognition,
-} from '../../../../test/face/startRecognition';
-import { buildGalleryOf, buildVector } from '../../../../test/face/vectors';
+import { buildBlink, buildTurn, holdScene } from '@test/face/scenes';
+import { ALICE, BOB, startRecognition } from '@test/face/startRecognition';
+import { buildGalleryOf, buildVector } from '@test/face/vectors';
 
 const PHOTO = { ...ALICE, isPhoto: true };
 
@@ -40,6 +36,15 @@ describe('standard liveness', () => {
 
   it.each<[string, Clip[]]>([
     ['a still photo', [holdScene(PHOTO, 50)]],
+    [
+      'a photo tilted quickly, which narrows its eyes',
+      [
+        holdScene({ ...PHOTO, yawDeg: 50 }),
+        [PHOTO],
+        holdScene({ ...PHOTO, yawDeg: 50 }),
+        holdScene(PHOTO),
+      ],
+    ],
     [
       'a tilted photo',
       [buildTurn(PHOTO, 45), buildTurn({ ...PHOTO, pitchDeg: 20 }, -45)],

@@ -1,11 +1,7 @@
 import { buildGallery } from '@/face/matching/gallery';
+import { buildBlink, holdScene } from '@test/face/scenes';
+import { ALICE, BOB, startRecognition } from '@test/face/startRecognition';
 
-import { buildBlink, holdScene } from '../../../../test/face/scenes';
-import {
-  ALICE,
-  BOB,
-  startRecognition,
-} from '../../../../test/face/startRecognition';
 import { NO_FACE_STATE } from '../recognitionSession';
 
 async function recognizeAlice() {
