@@ -11,16 +11,12 @@ import { getFollowUpRequest } from '@/domain/punch/followUp';
 import { NO_FACE_STATE } from '@/face/recognition/recognitionSession';
 
 import { bindTapToFace } from './pendingTap';
+import { getResultDurationMs, RECOGNITION_TIMEOUT_MS } from './timeouts';
 import {
-  FRAME_TIMEOUT_MS,
-  getResultDurationMs,
-  RECOGNITION_TIMEOUT_MS,
-} from './timeouts';
-import {
+  applyTimeouts,
   canStartPunch,
   clearResolvedFailure,
   clearResultForNextPerson,
-  expireStep,
   setFace,
   startSaving,
 } from './transitions';
@@ -46,7 +42,7 @@ export const punchFlowSlice = createSlice({
       { payload }: TimedAction<{ match: FaceMatch; stepId: number }>,
     ) {
       const { match, stepId, time } = payload;
-      expireStep(state, time);
+      applyTimeouts(state, time);
       const { step } = state;
       if (
         step.name === 'pendingTap' &&
@@ -58,14 +54,11 @@ export const punchFlowSlice = createSlice({
     },
 
     advanceTime(state, { payload: { time } }: TimedAction) {
-      if (time - state.lastFrameTime >= FRAME_TIMEOUT_MS) {
-        setFace(state, NO_FACE_STATE, time);
-      }
-      expireStep(state, time);
+      applyTimeouts(state, time);
     },
 
     confirmFollowUp(state, { payload }: TimedAction<{ stepId: number }>) {
-      expireStep(state, payload.time);
+      applyTimeouts(state, payload.time);
       const { step } = state;
       if (step.name === 'result' && step.id === payload.stepId) {
         const request = getFollowUpRequest(step.request, step.result);
@@ -103,7 +96,7 @@ export const punchFlowSlice = createSlice({
       state,
       { payload: { face, time } }: TimedAction<{ face: RecognitionState }>,
     ) {
-      expireStep(state, time);
+      applyTimeouts(state, time);
       setFace(state, face, time);
       state.lastFrameTime = time;
       clearResolvedFailure(state);
@@ -117,7 +110,7 @@ export const punchFlowSlice = createSlice({
       state,
       { payload: { time, type } }: TimedAction<{ type: PunchType }>,
     ) {
-      expireStep(state, time);
+      applyTimeouts(state, time);
       if (canStartPunch(state)) {
         state.lastStepId += 1;
         const tap: PendingTapStep = {
@@ -141,7 +134,7 @@ export const punchFlowSlice = createSlice({
     },
 
     submitRequest(state, { payload }: TimedAction<{ request: PunchRequest }>) {
-      expireStep(state, payload.time);
+      applyTimeouts(state, payload.time);
       if (canStartPunch(state)) {
         startSaving(state, payload.request);
       }

@@ -2,8 +2,10 @@ import type { PunchRequest } from '@/domain/punch/types';
 import type { RecognitionState } from '@/face/recognition/recognitionSession';
 import type { PunchFlowState } from './types';
 
+import { NO_FACE_STATE } from '@/face/recognition/recognitionSession';
+
 import { expireTap } from './pendingTap';
-import { RECOGNITION_TIMEOUT_MS } from './timeouts';
+import { FRAME_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from './timeouts';
 
 /** Returns false while a punch is being saved or its result is showing. */
 export function canStartPunch({ step }: PunchFlowState): boolean {
@@ -44,8 +46,19 @@ export function clearResolvedFailure(state: PunchFlowState): void {
   }
 }
 
+function expireFace(state: PunchFlowState, time: number): void {
+  const frameGapMs = time - state.lastFrameTime;
+  if (frameGapMs >= RECOGNITION_TIMEOUT_MS) {
+    setFace(state, NO_FACE_STATE, time);
+  } else if (frameGapMs >= FRAME_TIMEOUT_MS) {
+    // `unmatchedSince` stays, so that a device too slow to match still offers QR and PIN.
+    Object.assign(state.face, NO_FACE_STATE);
+  }
+}
+
 /** Every timed event applies this first, so that a late timer cannot extend a deadline. */
-export function expireStep(state: PunchFlowState, time: number): void {
+export function applyTimeouts(state: PunchFlowState, time: number): void {
+  expireFace(state, time);
   const { face, step } = state;
   if ('deadline' in step && time >= step.deadline) {
     state.step =

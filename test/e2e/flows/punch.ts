@@ -1,0 +1,82 @@
+import type { Device } from '../support/device';
+
+import { expect } from '@playwright/test';
+
+export const AMARA = {
+  face: 'amara',
+  name: 'Amara Okafor',
+  pin: '0070',
+  qrToken: 'a1'.repeat(16),
+};
+export const BEN = {
+  face: 'ben',
+  name: 'Ben Carter',
+  pin: '246810',
+  qrToken: 'b2'.repeat(16),
+};
+
+export function getPunchResult({ page }: Device) {
+  return page.getByRole('alert');
+}
+
+/** Resolves the punches that are not voided, in the order they were stored. */
+export function listStoredPunches(device: Device) {
+  return device.runSql(
+    `SELECT name, type, method FROM punches
+     JOIN employees ON employees.id = employeeId
+     WHERE voidedAt IS NULL ORDER BY punches.id`,
+  );
+}
+
+/** Shows the face of `identity` and waits for its greeting. */
+export async function showEnrolledFace(device: Device, identity: string) {
+  await device.setScene({ identity });
+  await expect(device.page.getByText(/^Hi .*, tap Clock/)).toBeVisible();
+}
+
+export async function punchByFace(
+  device: Device,
+  identity: string,
+  buttonName: 'Clock In' | 'Clock Out',
+) {
+  await showEnrolledFace(device, identity);
+  await device.pressButton(buttonName);
+  await expect(getPunchResult(device)).toBeVisible();
+}
+
+export async function scanQrCard(device: Device, text: string) {
+  await device.pressButton('Use QR');
+  await device.showQrText(text);
+}
+
+export async function openPinPad(device: Device, name: string) {
+  await device.pressButton('Use PIN');
+  await device.pressButton(new RegExp(`^${name}`));
+}
+
+/** Enters a wrong PIN `failureCount` times, waiting for each refusal. */
+export async function enterWrongPins(device: Device, failureCount: number) {
+  const messages = [
+    '4 tries left',
+    '3 tries left',
+    '2 tries left',
+    '1 try left',
+    'PIN entry is locked',
+  ];
+  for (const message of messages.slice(0, failureCount)) {
+    await device.enterPin('9999');
+    await expect(device.page.getByText(message)).toBeVisible();
+  }
+}
+
+export async function openEmployeeList(device: Device) {
+  await device.openAdmin();
+  await device.pressButton('Employees');
+}
+
+/** Goes from the Punch screen to the enrolment notice of an employee who has no face. */
+export async function openFaceEnrolment(device: Device, name: string) {
+  await openEmployeeList(device);
+  await device.pressButton(new RegExp(`^${name}`));
+  await device.pressButton(/^Face/);
+}
