@@ -27,6 +27,17 @@ test('enrolment', async ({ captureScreen, device, page }) => {
   await captureScreen('enrolment-refused');
 });
 
+test('enrolment with an unreadable key', async ({
+  captureScreen,
+  device,
+  page,
+}) => {
+  await device.open(WORKPLACE, { keyFault: 'unreadable' });
+  await openFaceEnrolment(device, AMARA.name);
+  await page.getByRole('button', { name: 'Fix in Settings' }).waitFor();
+  await captureScreen('enrolment-key-unreadable');
+});
+
 test('team enrolment', async ({ captureScreen, device }) => {
   await device.open(WORKPLACE);
   await openEmployeeList(device);

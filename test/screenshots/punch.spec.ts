@@ -86,7 +86,7 @@ test('punch while faces load', async ({ captureScreen, device, page }) => {
   await captureScreen('punch-loading');
   await device.failSql(/FROM faceTemplates/);
   await device.reload();
-  await page.getByText('Face recognition couldn’t start').waitFor();
+  await page.getByText('Face recognition failed').waitFor();
   await captureScreen('punch-recognition-failed');
 });
 

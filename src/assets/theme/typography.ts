@@ -16,6 +16,7 @@ function createTextStyle(
 
 export const TEXT_VARIANTS = {
   body: createTextStyle('regular', 15, 22),
+  bodyLarge: createTextStyle('regular', 22, 30),
   bodyStrong: createTextStyle('semibold', 15, 20),
   button: createTextStyle('semibold', 16, 22),
   caption: createTextStyle('regular', 13, 18),

@@ -36,18 +36,18 @@ export function getTimeParts(
 }
 
 /** Returns `18:07` or `6:07 PM`. */
-export function formatPunchTime(punch: PunchTime, is24Hour: boolean): string {
+export function formatDeviceTime(punch: PunchTime, is24Hour: boolean): string {
   const { digits, period } = getTimeParts(punch, is24Hour);
   return period === null ? digits : `${digits} ${period}`;
 }
 
 /** Returns `09:02`, or `09:02 on Monday` when `punch` is not on `today`. */
-export function formatPunchTimeAndDay(
+export function formatDeviceTimeAndDay(
   punch: PunchTime,
   today: string,
   is24Hour: boolean,
 ): string {
-  const time = formatPunchTime(punch, is24Hour);
+  const time = formatDeviceTime(punch, is24Hour);
   const date = getLocalDate(punch.rawTime, punch.utcOffsetMin);
   return date === today ? time : `${time} on ${formatDate(date, 'weekday')}`;
 }

@@ -3,8 +3,8 @@ import type { PunchRequest, PunchResult, RecordedOutcome } from './types';
 import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
 
 import {
-  formatPunchTime,
-  formatPunchTimeAndDay,
+  formatDeviceTime,
+  formatDeviceTimeAndDay,
   PUNCH_RESULT_LABELS,
   REFUSAL_MESSAGES,
 } from './labels';
@@ -18,7 +18,7 @@ export function listPunchNotices({
 }: RecordedOutcome): string[] {
   const notices: string[] = [];
   if (punch.type === 'out' && summary === null) {
-    notices.push('No clock-in found. Ask your manager to add it.');
+    notices.push('No clock-in found. Tell your manager.');
   }
   if (summary?.isRepeatedOut) {
     notices.push('You had already clocked out. This later time counts.');
@@ -41,7 +41,7 @@ export function describeUnrecordedResult(
     case 'already_in':
       return {
         detail: 'Leaving? Cancel, then tap Clock Out.',
-        headline: `Already clocked in at ${formatPunchTimeAndDay(result.openPunch, result.today, is24Hour)} – record anyway?`,
+        headline: `Already clocked in at ${formatDeviceTimeAndDay(result.openPunch, result.today, is24Hour)} – record anyway?`,
       };
     case 'duplicate': {
       const { previousPunch } = result;
@@ -51,7 +51,7 @@ export function describeUnrecordedResult(
           previousPunch.type === request.type
             ? 'That punch is saved, so this one wasn’t recorded.'
             : `That was less than a minute ago, so this ${PUNCH_ACTION_LABELS[request.type]} wasn’t recorded.`,
-        headline: `You just ${action} at ${formatPunchTime(previousPunch, is24Hour)}`,
+        headline: `You just ${action} at ${formatDeviceTime(previousPunch, is24Hour)}`,
       };
     }
     case 'failed':
@@ -64,17 +64,20 @@ export function describeUnrecordedResult(
   }
 }
 
-/** Returns the label of the button that confirms the follow-up request of `result`. */
-export function getFollowUpLabel(
+/** Returns the labels of the buttons that confirm and decline the follow-up request of `result`. */
+export function getAnswerLabels(
   request: PunchRequest,
   result: PunchResult,
-): string {
+): { confirm: string; decline: string } {
   switch (result.status) {
     case 'already_in':
-      return 'Record anyway';
+      return { confirm: 'Record anyway', decline: 'Cancel' };
     case 'duplicate':
-      return `Change to ${PUNCH_ACTION_LABELS[request.type]}`;
+      return {
+        confirm: `Change to ${PUNCH_ACTION_LABELS[request.type]}`,
+        decline: `Keep ${PUNCH_ACTION_LABELS[result.previousPunch.type]}`,
+      };
     default:
-      return 'Try again';
+      return { confirm: 'Try again', decline: 'Cancel' };
   }
 }

@@ -2,8 +2,8 @@ import type { LayoutRectangle } from 'react-native';
 
 import { RADII } from '@/assets/theme';
 
-const VERTICAL_MARGIN = 8;
-const MAX_WIDTH_FRACTION = 0.7;
+const VERTICAL_MARGIN = 12;
+const MAX_WIDTH_FRACTION = 0.68;
 const MAX_OVAL_WIDTH = 380;
 const OVAL_HEIGHT_RATIO = 1.3;
 const MAX_SQUARE_SIZE = 380;

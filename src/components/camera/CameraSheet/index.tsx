@@ -6,11 +6,19 @@ import { Card } from '@/components/atoms';
 
 import { BRAND_COLORS, RADII } from '@/assets/theme';
 
+interface CameraSheetProps {
+  children: ReactNode;
+  /** Set when there is no preview behind the sheet. */
+  isOpaque?: boolean;
+}
+
 /** The floating panel at the bottom of a camera screen. */
-export function CameraSheet({ children }: { children: ReactNode }) {
+export function CameraSheet({ children, isOpaque = false }: CameraSheetProps) {
   return (
     <View style={styles.container}>
-      <Card style={styles.sheet}>{children}</Card>
+      <Card style={[styles.sheet, !isOpaque && styles.translucent]}>
+        {children}
+      </Card>
     </View>
   );
 }
@@ -23,9 +31,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     width: '100%',
   },
-  sheet: {
-    backgroundColor: BRAND_COLORS.cameraSheet,
-    borderRadius: RADII.sheet,
-    padding: 12,
-  },
+  sheet: { borderRadius: RADII.sheet, padding: 12 },
+  translucent: { backgroundColor: BRAND_COLORS.cameraSheet },
 });

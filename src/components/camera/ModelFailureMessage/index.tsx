@@ -7,8 +7,8 @@ export function ModelFailureMessage({ onRetry }: { onRetry: () => unknown }) {
   return (
     <StateMessage
       icon={ScanFace}
-      message="If this keeps happening, close other apps or restart the device."
-      title="Face recognition couldn’t start"
+      message="It couldn’t start. If this keeps happening, restart the device."
+      title="Face recognition failed"
       tone="warning"
     >
       <Button label="Try again" onPress={onRetry} variant="secondary" />

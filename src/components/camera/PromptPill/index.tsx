@@ -4,6 +4,7 @@ import type { Tone } from '@/assets/theme';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/theme';
+import { useIsTablet } from '@/hooks/app/useIsTablet';
 
 import { Column, LiveText, Row } from '@/components/atoms';
 
@@ -19,15 +20,21 @@ export interface Prompt {
 /** One announced instruction over the camera preview. */
 export function PromptPill({ icon: Icon, text, tone }: Prompt) {
   const { colors } = useTheme();
+  const isTablet = useIsTablet();
   return (
-    <Column isCentered style={styles.container}>
-      <Row gap={8} style={styles.pill}>
+    <Column
+      isCentered
+      style={[styles.container, isTablet && styles.tabletContainer]}
+    >
+      <Row gap={8} style={[styles.pill, isTablet && styles.tabletPill]}>
         <Icon
           color={colors[tone ?? 'mutedText']}
-          size={18}
+          size={isTablet ? 24 : 18}
           style={styles.icon}
         />
-        <LiveText variant="bodyStrong">{text}</LiveText>
+        <LiveText variant={isTablet ? 'heading' : 'bodyStrong'}>
+          {text}
+        </LiveText>
       </Row>
     </Column>
   );
@@ -35,7 +42,7 @@ export function PromptPill({ icon: Icon, text, tone }: Prompt) {
 
 const styles = StyleSheet.create({
   // Two lines fit, so that a longer prompt does not resize the guide.
-  container: { minHeight: 64, paddingHorizontal: 8 },
+  container: { minHeight: 64, paddingBottom: 8, paddingHorizontal: 12 },
   icon: { flexShrink: 0 },
   pill: {
     backgroundColor: BRAND_COLORS.cameraSheet,
@@ -44,4 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
   },
+  tabletContainer: { justifyContent: 'flex-start', minHeight: 112 },
+  tabletPill: { paddingHorizontal: 20, paddingVertical: 12 },
 });

@@ -14,7 +14,7 @@ import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
 import { PUNCH_TYPES } from '@/domain/attendance/types';
 
 /** Below this window width, at the default text size, an icon would wrap its label. */
-const MIN_WIDTH_FOR_ICONS = 380;
+const MIN_WIDTH_FOR_ICONS = 360;
 
 const ICONS = { in: LogIn, out: LogOut };
 
@@ -36,6 +36,7 @@ export function PunchButtons({
     ? styles.compactButton
     : styles.regularButton;
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const rowLabelVariant = hasIcons ? 'heading' : 'header';
 
   return (
     <View style={isStacked ? styles.column : styles.row}>
@@ -46,7 +47,7 @@ export function PunchButtons({
           isDisabled={isDisabled}
           key={type}
           label={PUNCH_ACTION_LABELS[type]}
-          labelVariant={isStacked ? 'title' : 'heading'}
+          labelVariant={isStacked ? 'title' : rowLabelVariant}
           onPress={() => onPress(type)}
           style={[
             isStacked ? styles.stackedButton : rowButtonStyle,
@@ -61,8 +62,8 @@ export function PunchButtons({
 
 const styles = StyleSheet.create({
   column: { gap: 16 },
-  compactButton: { flex: 1, minHeight: 60 },
-  regularButton: { flex: 1, minHeight: 76 },
+  compactButton: { flex: 1, minHeight: 56, paddingHorizontal: 4 },
+  regularButton: { flex: 1, minHeight: 76, paddingHorizontal: 4 },
   row: { flexDirection: 'row', gap: 12 },
   stackedButton: { minHeight: 100 },
   unselected: { opacity: 0.5 },

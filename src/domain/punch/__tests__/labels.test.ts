@@ -1,6 +1,6 @@
 import { parsePunches } from '@test/builders/attendance';
 
-import { formatPunchTime, getGreetingName } from '../labels';
+import { formatDeviceTime, getGreetingName } from '../labels';
 
 it.each([
   ['00:05', '12:05 AM'],
@@ -10,7 +10,7 @@ it.each([
 ])('formats %s as %s on a 12-hour device', (time, expectedText) => {
   const [punch] = parsePunches(`in 2027-01-12 ${time}+09:00`);
 
-  expect(formatPunchTime(punch, false)).toBe(expectedText);
+  expect(formatDeviceTime(punch, false)).toBe(expectedText);
 });
 
 it.each([

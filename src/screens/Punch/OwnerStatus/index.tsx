@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Column, LinkButton, Row, Typography } from '@/components/atoms';
 
-import { formatPunchTimeAndDay } from '@/domain/punch/labels';
+import { formatDeviceTimeAndDay } from '@/domain/punch/labels';
 import { formatDurationWithUnits } from '@/domain/time/format';
 
 function describeShift(
@@ -21,9 +21,9 @@ function describeShift(
     case 'absent':
       return 'Not clocked in';
     case 'finished':
-      return `Out since ${formatPunchTimeAndDay(shift.outPunch, today, is24Hour)}`;
+      return `Out since ${formatDeviceTimeAndDay(shift.outPunch, today, is24Hour)}`;
     case 'working':
-      return `In since ${formatPunchTimeAndDay(shift.inPunch, today, is24Hour)}`;
+      return `In since ${formatDeviceTimeAndDay(shift.inPunch, today, is24Hour)}`;
   }
 }
 

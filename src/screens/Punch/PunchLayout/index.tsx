@@ -27,7 +27,12 @@ export function PunchLayout({ actions, message, preview }: PunchLayoutProps) {
   return (
     <View style={styles.row}>
       <FaceCameraLayout
-        footer={!isSplit && actions && <CameraSheet>{actions}</CameraSheet>}
+        footer={
+          !isSplit &&
+          actions && (
+            <CameraSheet isOpaque={message !== null}>{actions}</CameraSheet>
+          )
+        }
         header={
           !isSplit && (
             <View style={styles.header}>

@@ -1,11 +1,10 @@
 import type { Recognition } from '@/hooks/face/useRecognitionSession';
 
-import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { Button } from '@/components/atoms';
+import { FaceKeyMessage } from '@/components/camera/FaceKeyMessage';
 import { ModelFailureMessage } from '@/components/camera/ModelFailureMessage';
 import { StateMessage } from '@/components/molecules';
 
@@ -20,20 +19,11 @@ export function RecognitionProblemMessage({
       return <ModelFailureMessage onRetry={recognition.retryLoading} />;
     case 'key_unusable':
       return (
-        <StateMessage
-          icon={KeyRound}
-          message="This device can’t read the key that protects face data."
-          title="Face recognition is off"
-          tone="warning"
-        >
-          <Button
-            label="Fix in Settings"
-            onPress={() =>
-              navigation.navigate('AdminGate', { destination: 'FaceSettings' })
-            }
-            variant="secondary"
-          />
-        </StateMessage>
+        <FaceKeyMessage
+          onOpenSettings={() =>
+            navigation.navigate('AdminGate', { destination: 'FaceSettings' })
+          }
+        />
       );
     case 'nobody_enrolled':
       return (

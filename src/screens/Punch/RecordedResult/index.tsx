@@ -8,12 +8,13 @@ import { useServices } from '@/context/services';
 import { Card, Column, LiveText, Typography } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 
-import { formatPunchTime, PUNCH_RESULT_LABELS } from '@/domain/punch/labels';
+import { formatDeviceTime, PUNCH_RESULT_LABELS } from '@/domain/punch/labels';
 import { listPunchNotices } from '@/domain/punch/resultMessages';
 import { formatDurationWithUnits } from '@/domain/time/format';
 
 import { LargeTime } from '../LargeTime';
 import { ResultEmblem } from '../ResultEmblem';
+import { useTextVariants } from '../useTextVariants';
 
 function SummaryCell({ label, value }: { label: string; value: string }) {
   return (
@@ -36,11 +37,12 @@ function SummaryCell({ label, value }: { label: string; value: string }) {
 
 export function RecordedResult({ outcome }: { outcome: RecordedOutcome }) {
   const is24Hour = useServices().uses24HourClock();
+  const variants = useTextVariants();
   const { employeeName, punch, summary } = outcome;
   const label = PUNCH_RESULT_LABELS[punch.type];
   const notices = listPunchNotices(outcome);
   const announcement = [
-    `${employeeName}: ${label} at ${formatPunchTime(punch, is24Hour)}.`,
+    `${employeeName}: ${label} at ${formatDeviceTime(punch, is24Hour)}.`,
     ...notices,
   ].join(' ');
 
@@ -52,11 +54,15 @@ export function RecordedResult({ outcome }: { outcome: RecordedOutcome }) {
           isCentered
           numberOfLines={3}
           style={styles.name}
-          variant="title"
+          variant={variants.name}
         >
           {employeeName}
         </Typography>
-        <LiveText aria-label={announcement} tone="success" variant="header">
+        <LiveText
+          aria-label={announcement}
+          tone="success"
+          variant={variants.status}
+        >
           {label}
         </LiveText>
         <LargeTime rawTime={punch.rawTime} utcOffsetMin={punch.utcOffsetMin} />
@@ -65,7 +71,7 @@ export function RecordedResult({ outcome }: { outcome: RecordedOutcome }) {
         <Card style={styles.summary}>
           <SummaryCell
             label="Clocked in"
-            value={formatPunchTime(summary.firstInPunch, is24Hour)}
+            value={formatDeviceTime(summary.firstInPunch, is24Hour)}
           />
           <SummaryCell
             label="Worked today"

@@ -9,7 +9,7 @@ import { useTimeout } from '@/hooks/clock/useTimeout';
 import { Button, Column } from '@/components/atoms';
 
 import { getFollowUpRequest } from '@/domain/punch/followUp';
-import { getFollowUpLabel } from '@/domain/punch/resultMessages';
+import { getAnswerLabels } from '@/domain/punch/resultMessages';
 
 /** The answers appear where Clock In and Clock Out were, so the second tap of a double tap must not reach them. */
 const DOUBLE_TAP_WINDOW_MS = 400;
@@ -41,10 +41,11 @@ export function ResultActions({
       />
     );
   }
+  const labels = getAnswerLabels(request, result);
   return (
     <Column gap={8}>
-      <Button label={getFollowUpLabel(request, result)} onPress={onConfirm} />
-      <Button label="Cancel" onPress={onDismiss} variant="secondary" />
+      <Button label={labels.confirm} onPress={onConfirm} />
+      <Button label={labels.decline} onPress={onDismiss} variant="secondary" />
       {!canAnswer && (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}

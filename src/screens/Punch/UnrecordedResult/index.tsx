@@ -4,6 +4,7 @@ import type { PunchRequest } from '@/domain/punch/types';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ClockCheck from 'lucide-react-native/icons/clock-check';
 import X from 'lucide-react-native/icons/x';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/services';
 
@@ -12,6 +13,7 @@ import { Column, LiveText, Typography } from '@/components/atoms';
 import { describeUnrecordedResult } from '@/domain/punch/resultMessages';
 
 import { ResultEmblem } from '../ResultEmblem';
+import { useTextVariants } from '../useTextVariants';
 
 const EMBLEMS = {
   already_in: { icon: CircleQuestionMark, tone: 'warning' },
@@ -27,6 +29,7 @@ interface UnrecordedResultProps {
 
 export function UnrecordedResult({ request, result }: UnrecordedResultProps) {
   const { uses24HourClock } = useServices();
+  const variants = useTextVariants();
   const { detail, headline } = describeUnrecordedResult(
     request,
     result,
@@ -37,9 +40,9 @@ export function UnrecordedResult({ request, result }: UnrecordedResultProps) {
   return (
     <Column gap={16} isCentered>
       <ResultEmblem icon={icon} tone={tone} />
-      <Column gap={8}>
+      <Column gap={8} style={styles.text}>
         {hasName && (
-          <Typography isCentered numberOfLines={3} variant="title">
+          <Typography isCentered numberOfLines={3} variant={variants.name}>
             {result.employeeName}
           </Typography>
         )}
@@ -47,14 +50,18 @@ export function UnrecordedResult({ request, result }: UnrecordedResultProps) {
           aria-label={`${headline} ${detail}`}
           isCentered
           tone={tone}
-          variant={hasName ? 'header' : 'title'}
+          variant={hasName ? variants.status : variants.name}
         >
           {headline}
         </LiveText>
-        <Typography isCentered tone="mutedText">
+        <Typography isCentered tone="mutedText" variant={variants.detail}>
           {detail}
         </Typography>
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { maxWidth: '92%' },
+});

@@ -83,7 +83,7 @@ it('recovers from a model failure on a retry', async () => {
     .spyOn(kiosk, 'loadModel')
     .mockRejectedValueOnce(new Error('out of memory'));
   render(<App services={kiosk} />);
-  await screen.findByText('Face recognition couldn’t start');
+  await screen.findByText('Face recognition failed');
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 

@@ -10,13 +10,13 @@ const NOTICE_ITEMS = [
   {
     icon: ImageOff,
     subtitle:
-      'Only measurements of your face, used to confirm that it’s you when you clock in or out.',
+      'Only measurements of your face, to confirm that it’s you when you punch.',
     title: 'No photos are kept',
   },
   {
     icon: ShieldCheck,
     subtitle:
-      'They are never sent online, and leave it only inside an encrypted backup.',
+      'Face data is never sent online. It leaves this device only in an encrypted backup.',
     title: 'Encrypted on this device',
   },
   {

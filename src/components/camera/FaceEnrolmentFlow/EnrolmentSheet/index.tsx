@@ -96,7 +96,10 @@ export function EnrolmentSheet({
           <Row gap={8} style={styles.pills}>
             <QualityPill isOk={state.isLightOk} label="Light" />
             <QualityPill isOk={state.isDistanceOk} label="Distance" />
-            <QualityPill isOk={state.isSharp} label="Hold still" />
+            <QualityPill
+              isOk={state.isSharp}
+              label={state.hint === 'blurred' ? HINT_PROMPTS.blurred : 'Sharp'}
+            />
           </Row>
         )}
       </Column>
