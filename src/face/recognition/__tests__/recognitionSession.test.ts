@@ -6,10 +6,7 @@ import { NO_FACE_STATE } from '../recognitionSession';
 
 async function recognizeAlice() {
   const recognition = await startRecognition();
-  const state = await recognition.playClip(
-    holdScene(ALICE, 6),
-    buildBlink(ALICE),
-  );
+  const state = await recognition.playClip(holdScene(ALICE), buildBlink(ALICE));
   return { ...recognition, state };
 }
 
