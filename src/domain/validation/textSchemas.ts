@@ -13,6 +13,6 @@ export function createDecimalSchema(errorMessage: string) {
   return z
     .string()
     .overwrite((text) => text.normalize('NFKC').trim().replace(',', '.'))
-    .regex(/^(\d+\.?\d*|\.\d+)$/, errorMessage)
+    .regex(/^(\d+(\.\d*)?|\.\d+)$/, errorMessage)
     .transform(Number);
 }

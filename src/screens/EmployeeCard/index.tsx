@@ -1,7 +1,5 @@
 import type { ScreenProps } from '@/navigation/types';
 
-import Share2 from 'lucide-react-native/icons/share-2';
-
 import { useCardExport } from '@/hooks/employees/useCardExport';
 import { useEmployee } from '@/hooks/employees/useEmployees';
 
@@ -30,11 +28,7 @@ export function EmployeeCardScreen({ route }: ScreenProps<'EmployeeCard'>) {
           holder && (
             <ButtonRow>
               <ReplaceButton employeeId={employeeId} />
-              <Button
-                icon={Share2}
-                label="Share card"
-                onPress={() => shareImage(holder)}
-              />
+              <Button label="Share card" onPress={() => shareImage(holder)} />
             </ButtonRow>
           )
         }

@@ -45,6 +45,8 @@ export function EmployeeSearchList<
         getKey={({ id }) => id}
         header={deferredText === '' ? header : undefined}
         items={matches}
+        // A new list starts at the top, and FlashList throws on the late layout event of a filtered-out row.
+        key={deferredText}
         renderRow={renderRow}
       />
     </Column>

@@ -23,6 +23,18 @@ describe('an unreadable file', () => {
       2,
       /no header row.*47,Amara/,
     ],
+    [
+      'an unclosed quote in the header',
+      'Code,"Name\n1,Tom',
+      1,
+      /quote.*Code,"Name/,
+    ],
+    [
+      'an unclosed quote in the title',
+      '"Team\nCode,Name\n1,Tom',
+      1,
+      /quote.*Team/,
+    ],
     ['only a header', 'Code,Name\n', 1, /nobody below the header/],
     [
       'no code column',

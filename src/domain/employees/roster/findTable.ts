@@ -32,24 +32,38 @@ function getMinFieldCount({ cells }: CsvRecord): number {
  */
 function findHeader(text: string) {
   const searchedText = text.slice(0, HEADER_SEARCH_LENGTH);
-  return DELIMITERS.flatMap((delimiter) =>
-    readRecords(
-      searchedText,
-      delimiter,
-      HEADER_SEARCH_RECORD_COUNT,
-    ).records.map((header) => ({
-      delimiter,
-      fieldCount: countKnownFields(header),
-      header,
-    })),
-  )
+  const tables = DELIMITERS.map((delimiter) => ({
+    ...readRecords(searchedText, delimiter, HEADER_SEARCH_RECORD_COUNT),
+    delimiter,
+  }));
+  const candidates = tables
+    .flatMap(({ delimiter, records }) =>
+      records.map((header) => ({
+        delimiter,
+        fieldCount: countKnownFields(header),
+        header,
+      })),
+    )
     .filter(({ fieldCount, header }) => fieldCount >= getMinFieldCount(header))
     .sort(
       (left, right) =>
         right.fieldCount - left.fieldCount ||
         left.header.line - right.header.line,
-    )
-    .at(0);
+    );
+  if (candidates.length > 0) {
+    return candidates[0];
+  }
+  // A wrong delimiter also causes a quote error, so one error alone proves nothing.
+  const hasUnpairedQuote = (text.match(/"/g) ?? []).length % 2 === 1;
+  const errorLines = tables.flatMap(
+    ({ quoteErrorLine }) => quoteErrorLine ?? [],
+  );
+  const isQuoteAtFault =
+    errorLines.length === tables.length ||
+    (errorLines.length > 0 && hasUnpairedQuote);
+  throw isQuoteAtFault
+    ? createQuoteError(text, Math.max(...errorLines))
+    : createMissingHeaderError(text);
 }
 
 function createMissingHeaderError(text: string): RosterFileError {
@@ -82,11 +96,7 @@ function isRepeatedHeader(record: CsvRecord, header: CsvRecord): boolean {
 
 /** Splits `text`, whose lines end in `\n`, into its header and the records below. */
 export function findTable(text: string): RosterTable {
-  const match = findHeader(text);
-  if (!match) {
-    throw createMissingHeaderError(text);
-  }
-  const { delimiter, header } = match;
+  const { delimiter, header } = findHeader(text);
   const table = readRecords(
     text,
     delimiter,

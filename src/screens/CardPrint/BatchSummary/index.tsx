@@ -35,7 +35,7 @@ export function BatchSummary({ batch }: { batch: PrintBatch }) {
           stats={[
             { label: 'Cards', value: formatNumber(cardCount) },
             {
-              label: 'To be issued',
+              label: 'New cards',
               tone: 'link',
               value: formatNumber(newCardCount),
             },

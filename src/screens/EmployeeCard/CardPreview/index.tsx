@@ -38,8 +38,8 @@ export function CardPreview({ holder }: { holder: CardHolder | null }) {
         tone="mutedText"
         variant="caption"
       >
-        To punch, tap Use QR and hold the card up to the camera. Anyone with a
-        copy can use it.
+        Tap Use QR and hold the card up to the camera. Anyone with a copy can
+        use it.
       </Typography>
     </Column>
   );

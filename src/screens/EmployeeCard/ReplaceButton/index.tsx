@@ -1,4 +1,3 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
 import { useReplaceQrCard } from '@/hooks/employees/useEmployeeMutations';
@@ -23,7 +22,6 @@ export function ReplaceButton({ employeeId }: { employeeId: string }) {
   return (
     <>
       <Button
-        icon={RefreshCw}
         label="Replace"
         onPress={() => setIsConfirming(true)}
         variant="secondary"

@@ -1,4 +1,4 @@
-import { Card, Column, SkeletonBlock } from '@/components/atoms';
+import { Avatar, Card, Column, SkeletonBlock } from '@/components/atoms';
 import { ListSkeleton } from '@/components/molecules';
 
 export function DetailSkeleton() {
@@ -6,7 +6,7 @@ export function DetailSkeleton() {
     <>
       <Card>
         <Column isCentered>
-          <SkeletonBlock height={72} width={72} />
+          <Avatar name="" size={72} tone="mutedText" />
           <SkeletonBlock height={20} width="50%" />
           <SkeletonBlock height={12} width="25%" />
           <SkeletonBlock height={24} width="35%" />

@@ -41,11 +41,9 @@ export function EmployeeEditor({
     }
   }
 
-  const submitForm = handleSubmit((fields) => {
-    if (!saveMutation.isPending) {
-      saveMutation.mutate(fields, { onError: showCodeConflict });
-    }
-  });
+  const submitForm = handleSubmit((fields) =>
+    saveMutation.mutate(fields, { onError: showCodeConflict }),
+  );
 
   function leaveForm() {
     if (isNew && saveMutation.data) {

@@ -2,6 +2,7 @@ import type { PreviewMutation } from '@/hooks/employees/useRosterImport';
 
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button, TextBox } from '@/components/atoms';
 import {
@@ -46,6 +47,12 @@ export function SourceStep({
     reset();
   }
 
+  function previewPastedText() {
+    // An error needs the space that the keyboard takes on a small phone.
+    Keyboard.dismiss();
+    mutate({ dateOrder: null, text: pastedText });
+  }
+
   return (
     <ScreenLayout
       footer={
@@ -62,7 +69,7 @@ export function SourceStep({
             <Button
               isBusy={isPending}
               label="Preview"
-              onPress={() => mutate({ dateOrder: null, text: pastedText })}
+              onPress={previewPastedText}
             />
           )}
         </>
@@ -77,7 +84,7 @@ export function SourceStep({
       />
       {sourceKind === 'paste' && (
         <LabelledField
-          hint="Copy the cells with their headings, then paste them here."
+          hint="Include the row of headings."
           label="Spreadsheet cells"
         >
           <TextBox

@@ -1,3 +1,4 @@
+import type { Tone } from '@/assets/theme';
 import type { Employee } from '@/domain/employees/types';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -13,23 +14,28 @@ interface EmployeeRowProps {
   isClockedIn: boolean;
 }
 
-function EmployeeStatus({ employee, isClockedIn }: EmployeeRowProps) {
+function findStatus(
+  employee: Employee,
+  isClockedIn: boolean,
+): { label: string; tone: Tone } | null {
   if (!employee.active) {
-    return <StatusPill label="Inactive" tone="mutedText" />;
+    return { label: 'Inactive', tone: 'mutedText' };
   }
   if (listPunchMethods(employee).length === 0) {
-    return <StatusPill label="Can’t punch" tone="warning" />;
+    return { label: 'Can’t punch', tone: 'warning' };
   }
-  return isClockedIn ? <StatusPill label="In" tone="success" /> : null;
+  return isClockedIn ? { label: 'In', tone: 'success' } : null;
 }
 
 export function EmployeeRow({ employee, isClockedIn }: EmployeeRowProps) {
   const navigation = useAppNavigation();
+  const status = findStatus(employee, isClockedIn);
   const methodsText = listPunchMethods(employee)
     .map((method) => PUNCH_METHOD_LABELS[method])
     .join(', ');
   return (
     <ListRow
+      hasChevron={status === null}
       leading={
         <Avatar
           name={employee.name}
@@ -43,9 +49,7 @@ export function EmployeeRow({ employee, isClockedIn }: EmployeeRowProps) {
         methodsText ? `${employee.code} · ${methodsText}` : employee.code
       }
       title={employee.name}
-      trailing={
-        <EmployeeStatus employee={employee} isClockedIn={isClockedIn} />
-      }
+      trailing={status && <StatusPill {...status} />}
     />
   );
 }
