@@ -12,6 +12,7 @@ export * from './LinkButton';
 export * from './LiveText';
 export * from './ProgressTrack';
 export * from './Row';
+export * from './SelectionMark';
 export * from './SkeletonBlock';
 export * from './StatusPill';
 export * from './TextBox';

@@ -53,19 +53,30 @@ export function computeWorkDays<Event extends PunchEvent>(
     const runningSession = pairedDay.sessions.find(
       ({ expiryTime, outPunch }) => !outPunch && now <= expiryTime,
     );
+    const span = computeWorkSpan(
+      pairedDay.sessions,
+      rules,
+      overridesByDate.get(date) ?? null,
+    );
+    const check = getCheckState(pairedDay, signaturesByDate.get(date), now);
+    // Spreading `span` and `check` is several times slower, and reports build a day for every row.
     const day: WorkDay<Event> = {
-      ...computeWorkSpan(
-        pairedDay.sessions,
-        rules,
-        overridesByDate.get(date) ?? null,
-      ),
-      ...getCheckState(pairedDay, signaturesByDate.get(date), now),
+      breakMin: span.breakMin,
+      checkExpiryTime: check.checkExpiryTime,
       date,
+      firstIn: span.firstIn,
       flags: [],
+      inOffsetMin: span.inOffsetMin,
+      isChecked: check.isChecked,
+      lastOut: span.lastOut,
       openPunch: runningSession?.inPunch ?? null,
+      outOffsetMin: span.outOffsetMin,
       punches: pairedDay.punches,
+      roundedIn: span.roundedIn,
+      roundedOut: span.roundedOut,
       sessions: pairedDay.sessions,
       state: 'complete',
+      workedMin: span.workedMin,
     };
     day.flags = listDayFlags(day, {
       hasRepeatedPunch: pairedDay.hasRepeatedPunch,

@@ -1,5 +1,5 @@
 import type { DateRange } from '@/domain/time/dates';
-import type { DayFlag, Punch, WorkDay } from './types';
+import type { DayFlag, Punch, Session, WorkDay } from './types';
 
 import { ALL_DATES } from '@/domain/time/dates';
 import { getLocalDate } from '@/domain/time/localTime';
@@ -30,6 +30,8 @@ export const ALL_PUNCHES: PunchLogFilter = {
 
 /** A punch with what its work day says about it. */
 export interface PunchEntry {
+  /** The other punch of the same session. */
+  counterpart?: Punch;
   /** The flags of the work day that concern this punch. */
   flags: DayFlag[];
   isChecked: boolean;
@@ -49,10 +51,21 @@ export function isMissingPunchFlag(flag: DayFlag): boolean {
   return flag === 'missing_in' || flag === 'missing_out';
 }
 
-function isFlaggedPunch(day: WorkDay, flag: DayFlag, punch: Punch): boolean {
-  const session = day.sessions.find(
+function findSession(day: WorkDay, punch: Punch): Session | undefined {
+  return day.sessions.find(
     ({ inPunch, outPunch }) => inPunch === punch || outPunch === punch,
   );
+}
+
+function findCounterpart(day: WorkDay, punch: Punch): Punch | undefined {
+  const session = findSession(day, punch);
+  const counterpart =
+    punch.type === 'in' ? session?.outPunch : session?.inPunch;
+  return counterpart ?? undefined;
+}
+
+function isFlaggedPunch(day: WorkDay, flag: DayFlag, punch: Punch): boolean {
+  const session = findSession(day, punch);
   switch (flag) {
     case 'clock_change':
       return punch.clockChange !== null;
@@ -74,6 +87,7 @@ function isFlaggedPunch(day: WorkDay, flag: DayFlag, punch: Punch): boolean {
 /** Returns an entry for each punch of `day`, in time order. Each flag of `day` is on at least one. */
 export function listPunchEntries(day: WorkDay): PunchEntry[] {
   return day.punches.map((punch) => ({
+    counterpart: findCounterpart(day, punch),
     flags: day.flags.filter((flag) => isFlaggedPunch(day, flag, punch)),
     isChecked: day.isChecked,
     punch,

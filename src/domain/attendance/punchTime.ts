@@ -1,13 +1,14 @@
 import type { PunchEvent } from './types';
 
 import { addDays, getEpochDay } from '@/domain/time/dates';
-import { formatClockTime } from '@/domain/time/format';
 import {
   getLocalDate,
   getUtcOffsetMin,
   parseClockTime,
 } from '@/domain/time/localTime';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/units';
+
+import { LONG_SPAN_MS } from './dayFlags';
 
 export type PunchTime = Pick<PunchEvent, 'rawTime' | 'utcOffsetMin'>;
 
@@ -52,15 +53,17 @@ export function listOccurrences(
     .filter((time) => isInTimeZone(time, timeZone));
 }
 
-/** Returns the date on which `clockTime` follows an unpaired in, or precedes an unpaired out, within a day. */
-export function getPairingDate(
-  { rawTime, type, utcOffsetMin }: PunchEvent,
+/** Returns the date on which `clockTime` makes a session of at most 16 h with `counterpart`, if there is one. */
+export function findPairingDate(
+  counterpart: PunchEvent,
   clockTime: string,
-): string {
-  const date = getLocalDate(rawTime, utcOffsetMin);
-  const unpairedClockTime = formatClockTime(rawTime, utcOffsetMin);
-  if (type === 'in') {
-    return clockTime > unpairedClockTime ? date : addDays(date, 1);
-  }
-  return clockTime < unpairedClockTime ? date : addDays(date, -1);
+): string | undefined {
+  const { rawTime, type, utcOffsetMin } = counterpart;
+  const direction = type === 'in' ? 1 : -1;
+  const counterpartDate = getLocalDate(rawTime, utcOffsetMin);
+  return [counterpartDate, addDays(counterpartDate, direction)].find((date) => {
+    const time = resolveAtOffset({ clockTime, date }, utcOffsetMin);
+    const sessionMs = (time.rawTime - rawTime) * direction;
+    return sessionMs > 0 && sessionMs <= LONG_SPAN_MS;
+  });
 }

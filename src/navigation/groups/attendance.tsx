@@ -17,10 +17,10 @@ export type AttendanceRoutes = {
   AdminMenu: undefined;
   AttentionList: { topic: 'expiringLeave' | 'noMethod' };
   BreakForm: WorkDayKey;
-  /** Edits `editedPunch`, adds the punch that `unpairedPunch` lacks, or else adds any punch. */
+  /** Without `editedPunch` it adds a punch. `counterpart` is the other punch of the same session. */
   PunchForm: Partial<WorkDayKey> & {
+    counterpart?: Punch;
     editedPunch?: Punch;
-    unpairedPunch?: Punch;
   };
   /** `flags` limits the log to the unchecked days that have one of them. */
   PunchLog:

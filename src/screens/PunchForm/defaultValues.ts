@@ -6,12 +6,7 @@ import { formatClockTime } from '@/domain/time/format';
 
 /** A new punch starts without a time: only the administrator may choose it. */
 export function getDefaultValues(
-  {
-    date,
-    editedPunch,
-    employeeId = '',
-    unpairedPunch,
-  }: RouteParams['PunchForm'],
+  { counterpart, date, editedPunch, employeeId = '' }: RouteParams['PunchForm'],
   today: string,
 ): PunchFields {
   if (editedPunch) {
@@ -26,10 +21,10 @@ export function getDefaultValues(
   }
   return {
     clockTime: '',
-    date: unpairedPunch ? getPunchDate(unpairedPunch) : (date ?? today),
-    employeeId: unpairedPunch?.employeeId ?? employeeId,
+    date: counterpart ? getPunchDate(counterpart) : (date ?? today),
+    employeeId: counterpart?.employeeId ?? employeeId,
     preferredOffsetMin: null,
     reason: '',
-    type: unpairedPunch?.type === 'in' ? 'out' : 'in',
+    type: counterpart?.type === 'in' ? 'out' : 'in',
   };
 }

@@ -11,8 +11,8 @@ import { listPunchEntries } from '@/domain/attendance/punchLog';
 import { findWorkDay } from './findWorkDay';
 import { loadPunchEntries } from './loadPunchEntries';
 
-const PAGE_PUNCH_COUNT = 30;
-const PAGE_DAY_COUNT = 12;
+const PAGE_PUNCH_COUNT = 20;
+const PAGE_DAY_COUNT = 10;
 
 /** The last entry of the previous page. */
 export type PunchLogCursor = PunchCursor & WorkDayKey;

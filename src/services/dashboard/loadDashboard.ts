@@ -10,6 +10,7 @@ import { listEmployeesIncludingDeleted } from '@/data/employeeRepository';
 import { countFlaggedDays } from '@/data/flagIndexRepository';
 import { getSettings } from '@/data/settingsRepository';
 import { DAY_FLAGS } from '@/domain/attendance/punchLog';
+import { isBackupDue } from '@/domain/backup/backupAge';
 import { listPunchMethods } from '@/domain/employees/punchMethods';
 import { filterEligibleEmployees } from '@/domain/punch/eligibility';
 import { DAY_MS } from '@/domain/time/units';
@@ -18,8 +19,6 @@ import { isFaceKeyUnusable } from '@/services/face/faceKey';
 
 import { loadExpiringLeave } from './loadExpiringLeave';
 import { loadTodayBoard } from './loadTodayBoard';
-
-const MAX_BACKUP_AGE_MS = 14 * DAY_MS;
 
 export interface FlagSummary extends FlagCount {
   employeeName: string;
@@ -64,10 +63,10 @@ function findOverdueBackup(
     now,
     ...employees.map(({ createdAt }) => createdAt),
   );
-  const ageMs = now - (lastBackupAt ?? firstRecordAt);
-  return ageMs > MAX_BACKUP_AGE_MS
+  const startTime = lastBackupAt ?? firstRecordAt;
+  return isBackupDue(startTime, now)
     ? {
-        ageDayCount: Math.floor(ageMs / DAY_MS),
+        ageDayCount: Math.floor((now - startTime) / DAY_MS),
         hasBackup: lastBackupAt !== null,
       }
     : null;

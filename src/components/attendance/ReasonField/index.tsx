@@ -1,9 +1,9 @@
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, StatusPill, Touchable } from '@/components/atoms';
+import { Column, StatusPill, Touchable } from '@/components/atoms';
 import { FormTextField } from '@/components/molecules';
 
 interface ReasonFieldProps<Values extends FieldValues, Output> {
@@ -25,10 +25,10 @@ export function ReasonField<Values extends FieldValues, Output>({
         control={control}
         label="Reason"
         name={name}
-        placeholder="Kept with the correction"
+        placeholder="Type one, or pick below"
         returnKeyType="done"
       />
-      <Row gap={0} style={styles.suggestions}>
+      <View style={styles.suggestions}>
         {suggestions.map((suggestion) => (
           <Touchable
             key={suggestion}
@@ -37,11 +37,11 @@ export function ReasonField<Values extends FieldValues, Output>({
             <StatusPill label={suggestion} tone="link" />
           </Touchable>
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  suggestions: { columnGap: 8, flexWrap: 'wrap' },
+  suggestions: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
 });

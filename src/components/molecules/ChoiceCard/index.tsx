@@ -1,15 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-
-import { useTheme } from '@/context/theme';
-
 import {
   Card,
   Column,
   IconCircle,
   Row,
+  SelectionMark,
   Touchable,
   Typography,
 } from '@/components/atoms';
@@ -30,7 +26,6 @@ export function ChoiceCard({
   onPress,
   title,
 }: ChoiceCardProps) {
-  const { colors } = useTheme();
   return (
     <Touchable aria-checked={isSelected} onPress={onPress} role="radio">
       <Card isHighlighted={isSelected}>
@@ -42,11 +37,7 @@ export function ChoiceCard({
               {description}
             </Typography>
           </Column>
-          {isSelected ? (
-            <CircleCheck color={colors.link} />
-          ) : (
-            <Circle color={colors.mutedText} />
-          )}
+          <SelectionMark isSelected={isSelected} />
         </Row>
       </Card>
     </Touchable>

@@ -1,12 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Employee } from '@/domain/employees/types';
 
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-
-import { useTheme } from '@/context/theme';
-
-import { Avatar } from '@/components/atoms';
+import { Avatar, SelectionMark } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 
 import { describeEmployee } from '@/domain/employees/labels';
@@ -34,8 +29,6 @@ export function EmployeePickerSheet({
   selectedIds,
   ...sheetProps
 }: EmployeePickerSheetProps) {
-  const { colors } = useTheme();
-
   function renderRow(employee: Employee) {
     const isSelected = selectedIds.includes(employee.id);
     return (
@@ -47,13 +40,7 @@ export function EmployeePickerSheet({
         role={isMultiple ? 'checkbox' : 'radio'}
         subtitle={describeEmployee(employee)}
         title={employee.name}
-        trailing={
-          isSelected ? (
-            <CircleCheck color={colors.link} />
-          ) : (
-            <Circle color={colors.mutedText} />
-          )
-        }
+        trailing={<SelectionMark isSelected={isSelected} />}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { parsePunches } from '@test/builders/attendance';
 
-import { getPairingDate, listOccurrences } from '../punchTime';
+import { findPairingDate, listOccurrences } from '../punchTime';
 
 describe('listOccurrences', () => {
   it.each([
@@ -39,7 +39,7 @@ describe('listOccurrences', () => {
   );
 });
 
-describe('getPairingDate', () => {
+describe('findPairingDate', () => {
   it.each([
     ['in 2027-01-11 09:00', '17:00', '2027-01-11'],
     ['in 2027-01-11 22:00+09:00', '06:00', '2027-01-12'],
@@ -48,6 +48,12 @@ describe('getPairingDate', () => {
   ])('pairs "%s" with %s on %s', (description, clockTime, expectedDate) => {
     const [punch] = parsePunches(description);
 
-    expect(getPairingDate(punch, clockTime)).toBe(expectedDate);
+    expect(findPairingDate(punch, clockTime)).toBe(expectedDate);
+  });
+
+  it('finds no date for a session over 16 h', () => {
+    const [punch] = parsePunches('in 2027-01-11 09:00');
+
+    expect(findPairingDate(punch, '05:00')).toBeUndefined();
   });
 });

@@ -40,7 +40,7 @@ const ADD_REASONS: Record<PunchType, string[]> = {
 };
 
 export function PunchEditor(params: RouteParams['PunchForm']) {
-  const { date, editedPunch, unpairedPunch } = params;
+  const { counterpart, date, editedPunch } = params;
   const navigation = useAppNavigation();
   const today = useLocalNow().date;
   const savePunch = useSavePunch(editedPunch?.id);
@@ -50,7 +50,7 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
     resolver: zodResolver(punchFormSchema),
   });
   const { field: type } = useController({ control, name: 'type' });
-  const knownPunch = editedPunch ?? unpairedPunch;
+  const knownPunch = editedPunch ?? counterpart;
 
   /** A punch that was added without a day in view opens its day, where its other half can be added. */
   function leaveScreen() {
@@ -95,7 +95,7 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
         options={TYPE_OPTIONS}
         value={type.value}
       />
-      <TimeFields control={control} unpairedPunch={unpairedPunch} />
+      <TimeFields control={control} counterpart={counterpart} />
       <ResultPreview control={control} editedPunch={editedPunch} />
       <ReasonField
         control={control}

@@ -9,16 +9,16 @@ import { useLocalNow } from '@/hooks/clock/useLocalNow';
 
 import { ButtonRow, DateTimeField } from '@/components/molecules';
 
-import { getPairingDate } from '@/domain/attendance/punchTime';
+import { findPairingDate } from '@/domain/attendance/punchTime';
 import { formatClockTime } from '@/domain/time/format';
 import { HOUR_MS } from '@/domain/time/units';
 
-/** For a missing punch, the picker opens this far from the unpaired one. */
+/** For a missing punch, the picker opens this far from its counterpart. */
 const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
 
 interface TimeFieldsProps {
   control: Control<PunchFields>;
-  unpairedPunch?: Punch;
+  counterpart?: Punch;
 }
 
 function getPickerStartTime({ rawTime, type, utcOffsetMin }: Punch): string {
@@ -26,17 +26,18 @@ function getPickerStartTime({ rawTime, type, utcOffsetMin }: Punch): string {
   return formatClockTime(rawTime + distanceMs, utcOffsetMin);
 }
 
-export function TimeFields({ control, unpairedPunch }: TimeFieldsProps) {
+export function TimeFields({ control, counterpart }: TimeFieldsProps) {
   const now = useLocalNow();
   const { field: date } = useController({ control, name: 'date' });
   const { field: time, fieldState } = useController({
     control,
     name: 'clockTime',
   });
+  const [initialDate] = useState(date.value);
   const [isDateChosen, setIsDateChosen] = useState(false);
   const hasTime = time.value !== '';
-  const pickerStartTime = unpairedPunch
-    ? getPickerStartTime(unpairedPunch)
+  const pickerStartTime = counterpart
+    ? getPickerStartTime(counterpart)
     : formatClockTime(now.time, now.utcOffsetMin);
 
   function changeDate(newDate: string) {
@@ -47,8 +48,8 @@ export function TimeFields({ control, unpairedPunch }: TimeFieldsProps) {
   /** Until a date is chosen, the date follows the time across midnight. */
   function changeTime(clockTime: string) {
     time.onChange(clockTime);
-    if (unpairedPunch && !isDateChosen) {
-      date.onChange(getPairingDate(unpairedPunch, clockTime));
+    if (counterpart && !isDateChosen) {
+      date.onChange(findPairingDate(counterpart, clockTime) ?? initialDate);
     }
   }
 

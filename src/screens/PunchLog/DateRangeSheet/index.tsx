@@ -45,7 +45,7 @@ function CustomRangeFields({
     <>
       <ButtonRow>
         <DateTimeField
-          label="From"
+          label="First day"
           mode="date"
           onChange={(date) =>
             setRange({
@@ -56,7 +56,7 @@ function CustomRangeFields({
           value={startDate}
         />
         <DateTimeField
-          label="To"
+          label="Last day"
           mode="date"
           onChange={(date) =>
             setRange({

@@ -55,7 +55,7 @@ export function MissingPunchRow({
     <ListRow
       hasChevron={false}
       leading={<IconCircle icon={icon} tone={isChecked ? 'mutedText' : tone} />}
-      onPress={() => navigation.navigate('PunchForm', { unpairedPunch: punch })}
+      onPress={() => navigation.navigate('PunchForm', { counterpart: punch })}
       subtitle={isChecked ? `${label} · checked` : label}
       title={employeeName}
       value="Add"

@@ -1,8 +1,6 @@
 import type { PunchLogFilter } from '@/domain/attendance/punchLog';
 
-import { StyleSheet } from 'react-native';
-
-import { Row } from '@/components/atoms';
+import { StyleSheet, View } from 'react-native';
 
 import { DateFilter } from '../DateFilter';
 import { EmployeeFilter } from '../EmployeeFilter';
@@ -15,7 +13,7 @@ interface FilterBarProps {
 
 export function FilterBar({ filter, onChange }: FilterBarProps) {
   return (
-    <Row gap={0} style={styles.bar}>
+    <View style={styles.bar}>
       <EmployeeFilter
         employeeId={filter.employeeId}
         onChange={(employeeId) => onChange({ ...filter, employeeId })}
@@ -28,10 +26,15 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
         flags={filter.flags}
         onChange={(flags) => onChange({ ...filter, flags })}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: 8, flexWrap: 'wrap', marginVertical: -4 },
+  bar: {
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: -4,
+  },
 });

@@ -1,8 +1,4 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-
-import { useTheme } from '@/context/theme';
-
+import { SelectionMark } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
 
 interface OptionRowProps {
@@ -12,7 +8,6 @@ interface OptionRowProps {
 }
 
 export function OptionRow({ isSelected, onPress, title }: OptionRowProps) {
-  const { colors } = useTheme();
   return (
     <ListRow
       aria-checked={isSelected}
@@ -20,13 +15,7 @@ export function OptionRow({ isSelected, onPress, title }: OptionRowProps) {
       onPress={onPress}
       role="radio"
       title={title}
-      trailing={
-        isSelected ? (
-          <CircleCheck color={colors.link} />
-        ) : (
-          <Circle color={colors.mutedText} />
-        )
-      }
+      trailing={<SelectionMark isSelected={isSelected} />}
     />
   );
 }

@@ -30,7 +30,7 @@ function describeEntry(
   if (shift.status === 'finished') {
     details.push(
       `Out at ${formatPunchTime(shift.outPunch, today)}`,
-      formatDurationWithUnits(shift.day.workedMin),
+      `${formatDurationWithUnits(shift.day.workedMin)} worked`,
     );
   }
   if (shift.status !== 'absent' && !shift.day.isChecked) {

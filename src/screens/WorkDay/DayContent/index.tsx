@@ -38,7 +38,7 @@ export function DayContent({
   function openPunchForm() {
     navigation.navigate(
       'PunchForm',
-      day?.openPunch ? { unpairedPunch: day.openPunch } : { date, employeeId },
+      day?.openPunch ? { counterpart: day.openPunch } : { date, employeeId },
     );
   }
 
@@ -57,13 +57,13 @@ export function DayContent({
   }
   return (
     <>
-      {entries.flatMap(({ flags, punch }) =>
-        flags.map((flag) => (
+      {entries.flatMap((entry) =>
+        entry.flags.map((flag) => (
           <FlagCard
             detail={detail}
+            entry={entry}
             flag={flag}
-            key={`${flag}:${punch.id}`}
-            punch={punch}
+            key={`${flag}:${entry.punch.id}`}
           />
         )),
       )}

@@ -1,3 +1,4 @@
+import type { PunchEntry } from '@/domain/attendance/punchLog';
 import type { DayFlag, Punch } from '@/domain/attendance/types';
 import type { WorkDayDetail } from '@/services/attendance/loadWorkDayDetail';
 
@@ -9,13 +10,37 @@ interface FlagExplanation {
   message: string;
 }
 
+/** Of two unpaired ins the second was probably an out, and of two unpaired outs the first was an in. */
+function hasSuspectType(
+  flag: DayFlag,
+  punch: Punch,
+  entries: PunchEntry[],
+): boolean {
+  const flaggedEntries = entries.filter(({ flags }) => flags.includes(flag));
+  if (flaggedEntries.length !== 2) {
+    return false;
+  }
+  const [first, second] = flaggedEntries;
+  return (
+    (flag === 'missing_out' && punch === second.punch) ||
+    (flag === 'missing_in' && punch === first.punch)
+  );
+}
+
 /** Says what `flag` on `punch` means for pay, and how to fix it. */
 export function explainFlag(
   flag: DayFlag,
   punch: Punch,
-  { date, leaveDays }: WorkDayDetail,
+  { date, entries, leaveDays }: WorkDayDetail,
 ): FlagExplanation {
   const time = formatPunchTime(punch, date);
+  if (hasSuspectType(flag, punch, entries)) {
+    return {
+      fix: 'editPunch',
+      fixLabel: 'Change this punch',
+      message: `This day has two clock-${punch.type}s in a row. If they pressed the wrong button at ${time}, changing that punch fixes both.`,
+    };
+  }
   switch (flag) {
     case 'clock_change':
       return {

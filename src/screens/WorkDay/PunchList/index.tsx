@@ -41,7 +41,10 @@ export function PunchList({
             hasChevron
             key={entry.punch.id}
             onPress={() =>
-              navigation.navigate('PunchForm', { editedPunch: entry.punch })
+              navigation.navigate('PunchForm', {
+                counterpart: entry.counterpart,
+                editedPunch: entry.punch,
+              })
             }
             title={PUNCH_ACTION_LABELS[entry.punch.type]}
           />

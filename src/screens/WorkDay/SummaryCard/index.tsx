@@ -8,6 +8,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Column, Row, StatusPill, Typography } from '@/components/atoms';
 import { ListCard, ListRow } from '@/components/molecules';
 
+import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
+import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
 import {
   formatClockTime,
   formatDate,
@@ -33,16 +35,43 @@ function describeBreakSource(
   day: WorkDay,
   { hasBreakOverride, rules }: WorkDayDetail,
 ): string {
-  const hasGaps =
-    day.sessions.filter(({ inPunch, outPunch }) => inPunch && outPunch).length >
-    1;
+  const gapMin = computeWorkSpan(
+    day.sessions,
+    { ...rules, breakRule: null },
+    null,
+  ).breakMin;
+  const hasGaps = gapMin > 0;
   if (hasBreakOverride) {
-    return 'Set by hand';
+    const paidGapMin = gapMin - day.breakMin;
+    return paidGapMin > 0
+      ? `Set by hand, so ${formatDurationWithUnits(paidGapMin)} clocked out is paid`
+      : 'Set by hand';
   }
   if (rules.breakRule === null) {
     return hasGaps ? 'Time clocked out' : 'No automatic break';
   }
   return hasGaps ? 'Break rule and time clocked out' : 'From the break rule';
+}
+
+function WorkedTime({ day }: { day: WorkDay }) {
+  const { date, openPunch, roundedIn, workedMin } = day;
+  const title =
+    openPunch && roundedIn === null
+      ? `In since ${formatPunchTime(openPunch, date)}`
+      : formatDurationWithUnits(workedMin);
+  return (
+    <Row style={styles.total}>
+      <Column gap={0} isFlexible>
+        <Typography isTabular variant="title">
+          {title}
+        </Typography>
+        <Typography tone="mutedText" variant="caption">
+          {openPunch ? 'The running shift counts once it ends' : 'Worked'}
+        </Typography>
+      </Column>
+      {openPunch && <StatusPill label="Working" tone="success" />}
+    </Row>
+  );
 }
 
 export function SummaryCard({
@@ -62,17 +91,7 @@ export function SummaryCard({
     roundedOut !== null;
   return (
     <ListCard>
-      <Row style={styles.total}>
-        <Column gap={0} isFlexible>
-          <Typography isTabular variant="title">
-            {formatDurationWithUnits(day.workedMin)}
-          </Typography>
-          <Typography tone="mutedText" variant="caption">
-            {day.openPunch ? 'Worked, without the running shift' : 'Worked'}
-          </Typography>
-        </Column>
-        {day.openPunch && <StatusPill label="Working" tone="success" />}
-      </Row>
+      <WorkedTime day={day} />
       {hasSpan && (
         <ListRow
           subtitle={describeEndDate(day, lastOut)}
