@@ -9,7 +9,7 @@ const MEAN_LEVEL = 130;
 const STRIPE_AMPLITUDE = 40;
 const BLUE_CHANNEL = 2;
 
-export function getFaceBox({ distance, offsetX }: Scene): Box {
+function getFaceBox({ distance, offsetX }: Scene): Box {
   const size = FACE_SIZE_PX / distance;
   return {
     height: size,

@@ -1,3 +1,5 @@
+import '@tensorflow/tfjs-backend-wasm';
+
 import { ready, setBackend } from '@tensorflow/tfjs';
 import * as faceApi from '@vladmandic/face-api/dist/face-api.node-wasm';
 

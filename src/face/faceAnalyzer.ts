@@ -30,7 +30,7 @@ import { normalizeVector } from './matching/vectors';
 const MAX_BOX_ERROR = 0.25;
 const MAX_BOX_ANGLE_ERROR_RAD = 0.25;
 
-export interface FrameAnalysis {
+interface FrameAnalysis {
   /** The largest face. */
   face: Face | null;
   /** Null when `face` is the only foreground face and passes every check. */
