@@ -58,11 +58,8 @@ export function computeOvertime<Day extends WorkedDate>(
       rules.dailyOvertimeThresholdMin ?? Infinity,
       getWeeklyAllowanceMin(splitDays, day.date, rules),
     );
-    splitDays.push({
-      ...day,
-      overtimeMin: day.workedMin - regularMin,
-      regularMin,
-    });
+    const overtimeMin = day.workedMin - regularMin;
+    splitDays.push(Object.assign({}, day, { overtimeMin, regularMin }));
   }
   return splitDays;
 }

@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+import { memoizeFunction } from '@/utils/memoizeFunction';
+
 import { DAY_MS } from './units';
 
 /** Two `yyyy-MM-dd` dates, both included. */
@@ -27,13 +29,13 @@ export function parseDate(date: string): DateTime {
 }
 
 /** Returns the number of days from 1970-01-01 to `date`. */
-export function getEpochDay(date: string): number {
-  return Date.parse(`${date}T00:00:00Z`) / DAY_MS;
-}
+export const getEpochDay = memoizeFunction(
+  (date: string) => Date.parse(`${date}T00:00:00Z`) / DAY_MS,
+);
 
-export function formatEpochDay(epochDay: number): string {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
-}
+export const formatEpochDay = memoizeFunction((epochDay: number) =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
 
 export function addDays(date: string, dayCount: number): string {
   return formatEpochDay(getEpochDay(date) + dayCount);
