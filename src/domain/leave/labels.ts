@@ -12,3 +12,11 @@ export function describeNextExpiry({
   const verb = nextExpiry.days > 1 ? 'expire' : 'expires';
   return `${nextExpiry.days} ${verb} on ${formatDate(nextExpiry.date)}`;
 }
+
+/** Returns `Until 31 Mar 2027` when the whole balance expires on one date. */
+export function describeBalanceExpiry(summary: LeaveSummary): string | null {
+  const { balanceDays, nextExpiry } = summary;
+  return nextExpiry?.days === balanceDays
+    ? `Until ${formatDate(nextExpiry.date)}`
+    : describeNextExpiry(summary);
+}

@@ -34,11 +34,11 @@ export function LeaveCalendar({
           />
         </View>
       </CalendarContext>
+      {children}
       <Row aria-hidden gap={8} style={styles.legend}>
         <StatusPill label="• Punched" tone="success" />
         <StatusPill label="Leave" tone="warning" />
       </Row>
-      {children}
     </Card>
   );
 }

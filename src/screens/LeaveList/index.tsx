@@ -12,7 +12,7 @@ import { EmployeeSearchList, QueryContent } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
 import { describeEmployee } from '@/domain/employees/labels';
-import { describeNextExpiry } from '@/domain/leave/labels';
+import { describeBalanceExpiry } from '@/domain/leave/labels';
 import { formatCount } from '@/utils/text';
 
 export function LeaveListScreen({ navigation }: ScreenProps<'LeaveList'>) {
@@ -20,7 +20,7 @@ export function LeaveListScreen({ navigation }: ScreenProps<'LeaveList'>) {
 
   function renderRow(employee: EmployeeWithLeave) {
     const { active, id, leave, name } = employee;
-    const expiryText = active ? describeNextExpiry(leave) : null;
+    const expiryText = active ? describeBalanceExpiry(leave) : null;
     return (
       <ListRow
         leading={<Avatar name={name} tone={active ? 'link' : 'mutedText'} />}
