@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlRow, SqlValue } from '@/platform/database';
 
 import { DocumentDirectoryPath, mkdir } from 'react-native-fs';
-import { open } from 'react-native-nitro-sqlite';
+import { NitroSQLite, open } from 'react-native-nitro-sqlite';
 
 import { toArrayBuffer } from './toArrayBuffer';
 
@@ -11,6 +11,8 @@ const DATABASE_FILE_NAME = 'clockface.sqlite';
 
 /** Relative to `DocumentDirectoryPath`, which is also nitro-sqlite's base directory. */
 const DATABASE_DIRECTORY = 'database';
+
+let latestConnection: SqlConnection | undefined;
 
 function toNativeValue(value: SqlValue): NativeValue {
   return value instanceof Uint8Array ? toArrayBuffer(value) : value;
@@ -30,25 +32,55 @@ function toSqlRow(nativeRow: Record<string, NativeValue>): SqlRow {
   return row;
 }
 
-export async function openConnection(): Promise<SqlConnection> {
-  await mkdir(`${DocumentDirectoryPath}/${DATABASE_DIRECTORY}`, {
-    NSURLIsExcludedFromBackupKey: true,
-  });
+/** A JavaScript reload discards the connection object but leaves its native handle open. */
+function closeOrphanedHandle() {
+  try {
+    NitroSQLite.native.close(DATABASE_FILE_NAME);
+  } catch {
+    // No handle is open. nitro-sqlite has no way to query this.
+  }
+}
+
+function createConnection(): SqlConnection {
   const database = open({
     location: DATABASE_DIRECTORY,
     name: DATABASE_FILE_NAME,
   });
+  let latestResult: Promise<unknown> | undefined;
+  let closeResult: Promise<void> | undefined;
 
   return {
-    async close() {
-      database.close();
+    close() {
+      // `database.close` throws while a statement is queued.
+      closeResult ??= Promise.allSettled([latestResult]).then(database.close);
+      return closeResult;
     },
     async execute(sql, params) {
-      const { rows } = await database.executeAsync<Record<string, NativeValue>>(
+      // nitro-sqlite finds a connection by name, so it would run `sql` on the next one.
+      if (closeResult) {
+        throw new Error(`The connection to ${DATABASE_FILE_NAME} is closed`);
+      }
+      const result = database.executeAsync<Record<string, NativeValue>>(
         sql,
         params.map(toNativeValue),
       );
+      latestResult = result;
+      const { rows } = await result;
       return rows._array.map(toSqlRow);
     },
   };
+}
+
+/**
+ * Replaces any earlier connection, because nitro-sqlite allows only one and
+ * Android remounts the app in the same runtime when it recreates the activity.
+ */
+export async function openConnection(): Promise<SqlConnection> {
+  await mkdir(`${DocumentDirectoryPath}/${DATABASE_DIRECTORY}`, {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+  await latestConnection?.close();
+  closeOrphanedHandle();
+  latestConnection = createConnection();
+  return latestConnection;
 }

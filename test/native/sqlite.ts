@@ -5,6 +5,7 @@ import initSqlJs from 'sql.js';
 
 /** Outlives a connection, as the database file does. */
 let database: Database | undefined;
+let isOpen = false;
 
 export async function resetSqlite() {
   const sqlJs = await initSqlJs();
@@ -37,9 +38,14 @@ function toNativeRow(row: Record<string, SqlValue>) {
 
 /** The native half of nitro-sqlite, which takes and returns a blob only as an ArrayBuffer. */
 export const nitroSqlite = {
-  close: jest.fn(),
+  close(name: string) {
+    if (!isOpen) {
+      throw new Error(`${name} is not open`);
+    }
+    isOpen = false;
+  },
   async executeAsync(name: string, sql: string, params: unknown[]) {
-    if (!database) {
+    if (!isOpen || !database) {
       throw new Error(`Database ${name} is not open`);
     }
     const statement = database.prepare(sql, params.map(toSqlJsValue));
@@ -53,5 +59,10 @@ export const nitroSqlite = {
       statement.free();
     }
   },
-  open: jest.fn<undefined, [name: string, location: string]>(),
+  open: jest.fn<undefined, [name: string, location: string]>((name) => {
+    if (isOpen) {
+      throw new Error(`Database ${name} is already open`);
+    }
+    isOpen = true;
+  }),
 };

@@ -13,8 +13,6 @@ beforeEach(async () => {
   await connection.execute('CREATE TABLE items (value)', []);
 });
 
-afterEach(() => connection.close());
-
 it('opens the database in a directory that is excluded from backup', () => {
   const [[, location]] = nitroSqlite.open.mock.calls;
 
@@ -69,6 +67,32 @@ it("rejects with SQLite's message when the storage is full", async () => {
 
 it('opens the database again after close', async () => {
   await connection.close();
+  connection = await openConnection();
+
+  expect(await connection.execute('SELECT * FROM items', [])).toEqual([]);
+});
+
+it('replaces a connection that is running a statement', async () => {
+  const insertion = connection.execute('INSERT INTO items VALUES (1)', []);
+
+  const newConnection = await openConnection();
+  await insertion;
+
+  expect(await newConnection.execute('SELECT * FROM items', [])).toEqual([
+    { value: 1 },
+  ]);
+});
+
+it('rejects a statement on a replaced connection', async () => {
+  await openConnection();
+
+  await expect(connection.execute('SELECT 1', [])).rejects.toThrow('is closed');
+});
+
+it('opens the database after a reload has left its native handle open', async () => {
+  await connection.close();
+  nitroSqlite.open('clockface.sqlite', 'database');
+
   connection = await openConnection();
 
   expect(await connection.execute('SELECT * FROM items', [])).toEqual([]);
