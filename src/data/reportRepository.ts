@@ -1,62 +1,67 @@
 import type { Punch } from '@/domain/attendance/types';
 import type { DateRange } from '@/domain/time/dates';
 import type { SqlExecutor } from './database';
+import type { TimeRange } from './punchRepository';
 
-import { getEpochDay } from '@/domain/time/dates';
-import { DAY_MS, MINUTE_MS } from '@/domain/time/units';
+import { getPunchDate } from '@/domain/attendance/punchLog';
+import { getEpochDay, isDateInRange } from '@/domain/time/dates';
+import { DAY_MS } from '@/domain/time/units';
 
 import { buildPlaceholders } from './sql';
 
-/** Selects the punches whose own local date is in `range`. The bounds on `rawTime` let the index narrow the search. */
-function buildPunchFilter(employeeIds: string[], range: DateRange) {
-  const firstLocalTime = getEpochDay(range.startDate) * DAY_MS;
-  const lastLocalTime = (getEpochDay(range.endDate) + 1) * DAY_MS - 1;
+function getUtcTimeRange({ endDate, startDate }: DateRange): TimeRange {
   return {
-    condition: `employeeId IN (${buildPlaceholders(employeeIds.length)})
-      AND rawTime BETWEEN ? AND ?
-      AND rawTime + utcOffsetMin * ${MINUTE_MS} BETWEEN ? AND ?`,
-    params: [
-      ...employeeIds,
-      firstLocalTime - DAY_MS,
-      lastLocalTime + DAY_MS,
-      firstLocalTime,
-      lastLocalTime,
-    ],
+    endTime: (getEpochDay(endDate) + 1) * DAY_MS,
+    startTime: getEpochDay(startDate) * DAY_MS,
   };
 }
 
 /** Resolves the voided punches whose local date is in `range`, by employee and then by time. */
-export function listVoidedPunches(
+export async function listVoidedPunches(
   executor: SqlExecutor,
   employeeIds: string[],
   range: DateRange,
 ): Promise<Punch[]> {
-  const { condition, params } = buildPunchFilter(employeeIds, range);
-  return executor.execute<Punch>(
-    `SELECT * FROM punches WHERE ${condition} AND voidedAt IS NOT NULL
+  const { endTime, startTime } = getUtcTimeRange(range);
+  const punches = await executor.execute<Punch>(
+    `SELECT * FROM punches
+     WHERE employeeId IN (${buildPlaceholders(employeeIds.length)})
+       AND rawTime >= ? AND rawTime < ? AND voidedAt IS NOT NULL
      ORDER BY employeeId, rawTime`,
-    params,
+    // A day on each side covers every UTC offset.
+    [...employeeIds, startTime - DAY_MS, endTime + DAY_MS],
   );
+  return punches.filter((punch) => isDateInRange(getPunchDate(punch), range));
 }
 
-/** Resolves the number of punches, voided ones included, and leave records in `range`, up to `maxCount`. */
+/**
+ * Resolves the number of punches and leave records in `range`, up to `maxCount`.
+ * It reads only indexes, so a punch counts on its UTC date, voided or not.
+ */
 export async function countReportRecords(
   executor: SqlExecutor,
   employeeIds: string[],
   range: DateRange,
   maxCount: number,
 ): Promise<number> {
-  const { condition, params } = buildPunchFilter(employeeIds, range);
+  const { endTime, startTime } = getUtcTimeRange(range);
+  const employeeCondition = `employeeId IN (${buildPlaceholders(employeeIds.length)})`;
   const [{ recordCount }] = await executor.execute<{ recordCount: number }>(
     `SELECT count(*) AS recordCount FROM (
-       SELECT 1 FROM punches WHERE ${condition}
+       SELECT 1 FROM punches WHERE ${employeeCondition} AND rawTime >= ? AND rawTime < ?
        UNION ALL
-       SELECT 1 FROM leaveTaken
-       WHERE employeeId IN (${buildPlaceholders(employeeIds.length)})
-         AND date BETWEEN ? AND ?
+       SELECT 1 FROM leaveTaken WHERE ${employeeCondition} AND date BETWEEN ? AND ?
        LIMIT ?
      )`,
-    [...params, ...employeeIds, range.startDate, range.endDate, maxCount],
+    [
+      ...employeeIds,
+      startTime,
+      endTime,
+      ...employeeIds,
+      range.startDate,
+      range.endDate,
+      maxCount,
+    ],
   );
   return recordCount;
 }

@@ -7,6 +7,16 @@ import { formatClockTime } from '@/domain/time/format';
 import { getLocalEpochDay } from '@/domain/time/localTime';
 import { formatCount } from '@/utils/text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Joins the `details` that are not false, so that a line breaks only between two of them. */
+export function joinDetails(details: (false | string)[]): string {
+  return details
+    .filter((detail) => detail !== false)
+    .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
+}
+
 /** Returns `Next day` or `2 days later` for a last out after the work date, and otherwise null. */
 export function describeOutDay({
   date,
@@ -23,7 +33,7 @@ export function describeOutDay({
   return dayCount === 1 ? 'Next day' : `${dayCount} days later`;
 }
 
-/** Returns `22:00–06:00 next day · 30 min break`, or null when `day` has no complete session. */
+/** Returns `22:00–06:00 · next day · 30 min break`, or null when `day` has no complete session. */
 export function describeRoundedSpan(day: WorkDay): string | null {
   if (day.roundedIn === null || day.roundedOut === null) {
     return null;
@@ -31,9 +41,11 @@ export function describeRoundedSpan(day: WorkDay): string | null {
   const inTime = formatClockTime(day.roundedIn, day.inOffsetMin);
   const outTime = formatClockTime(day.roundedOut, day.outOffsetMin);
   const outDay = describeOutDay(day);
-  const outDayText = outDay === null ? '' : ` ${outDay.toLowerCase()}`;
-  const breakText = day.breakMin === 0 ? '' : ` · ${day.breakMin} min break`;
-  return `${inTime}–${outTime}${outDayText}${breakText}`;
+  return joinDetails([
+    `${inTime}–${outTime}`,
+    outDay !== null && outDay.toLowerCase(),
+    day.breakMin > 0 && `${day.breakMin} min break`,
+  ]);
 }
 
 /** Returns the start of a running shift, the rounded span, or the times of unpaired punches. */

@@ -53,23 +53,8 @@ export type PeriodFields = z.output<typeof periodSchema>;
 export interface ReportPeriod {
   kind: PeriodFields['kind'];
   range: DateRange;
-}
-
-export function getMonthPeriod(date: string): ReportPeriod {
-  return { kind: 'month', range: getMonthRange(date) };
-}
-
-export function resolvePeriod(
-  { endDate, includedDate, kind, startDate }: PeriodFields,
-  payRules: PayRules[],
-): ReportPeriod {
-  const { weekStartDay } = createRulesSelector(payRules)(includedDate);
-  const ranges = {
-    custom: { endDate, startDate },
-    month: getMonthRange(includedDate),
-    week: getWeekRange(includedDate, weekStartDay),
-  };
-  return { kind, range: ranges[kind] };
+  /** Fixed when the period is chosen, so that four weeks stay four weeks when they happen to fill February. */
+  stepUnit: 'day' | 'halfMonth' | 'month';
 }
 
 function getHalfMonthRange(date: string): DateRange {
@@ -92,10 +77,34 @@ function isWholeMonths({ endDate, startDate }: DateRange): boolean {
   );
 }
 
-function stepRange(range: DateRange, step: -1 | 1): DateRange {
+function getStepUnit(range: DateRange): ReportPeriod['stepUnit'] {
+  if (isWholeMonths(range)) {
+    return 'month';
+  }
+  return isHalfMonth(range) ? 'halfMonth' : 'day';
+}
+
+export function getMonthPeriod(date: string): ReportPeriod {
+  return { kind: 'month', range: getMonthRange(date), stepUnit: 'month' };
+}
+
+export function resolvePeriod(
+  { endDate, includedDate, kind, startDate }: PeriodFields,
+  payRules: PayRules[],
+): ReportPeriod {
+  const { weekStartDay } = createRulesSelector(payRules)(includedDate);
+  const range = {
+    custom: { endDate, startDate },
+    month: getMonthRange(includedDate),
+    week: getWeekRange(includedDate, weekStartDay),
+  }[kind];
+  return { kind, range, stepUnit: getStepUnit(range) };
+}
+
+function stepRange({ range, stepUnit }: ReportPeriod, step: -1 | 1): DateRange {
   const { endDate, startDate } = range;
   const followingDate = addDays(endDate, 1);
-  if (isWholeMonths(range)) {
+  if (stepUnit === 'month') {
     const { months } = parseDate(followingDate).diff(
       parseDate(startDate),
       'months',
@@ -105,7 +114,7 @@ function stepRange(range: DateRange, step: -1 | 1): DateRange {
       startDate: addMonths(startDate, step * months),
     };
   }
-  if (isHalfMonth(range)) {
+  if (stepUnit === 'halfMonth') {
     return getHalfMonthRange(
       step === 1 ? followingDate : addDays(startDate, -1),
     );
@@ -117,9 +126,9 @@ function stepRange(range: DateRange, step: -1 | 1): DateRange {
   };
 }
 
-/** Returns the adjoining period of the same length in months, half months or days. */
+/** Returns the adjoining period of the same length in its `stepUnit`. */
 export function stepPeriod(period: ReportPeriod, step: -1 | 1): ReportPeriod {
-  return { ...period, range: stepRange(period.range, step) };
+  return { ...period, range: stepRange(period, step) };
 }
 
 /** Returns `January 2027`, `11–17 Jan 2027` or `28 Dec 2026 – 3 Jan 2027`. */

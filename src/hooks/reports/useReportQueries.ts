@@ -7,7 +7,6 @@ import { useServices } from '@/context/services';
 import { useScreenQuery } from '@/hooks/app/useScreenQuery';
 import { useLocalNow } from '@/hooks/clock/useLocalNow';
 
-import { listPayRules } from '@/data/payRulesRepository';
 import { sumRemainingDays } from '@/domain/leave/grantUsage';
 import { loadGrantUsages } from '@/services/leave/loadGrantUsages';
 import { findWorkbookRefusal } from '@/services/reports/exportWorkbook';
@@ -72,12 +71,4 @@ export function useWorkbookRefusal(query: ReportQuery): string | null {
     queryKey: ['reports', 'workbookRefusal', query],
   });
   return data ?? null;
-}
-
-export function usePayRules() {
-  const { database } = useServices();
-  return useScreenQuery({
-    queryFn: () => listPayRules(database),
-    queryKey: ['reports', 'payRules'],
-  });
 }

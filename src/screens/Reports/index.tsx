@@ -1,10 +1,8 @@
 import { useState } from 'react';
 
 import { useLocalNow } from '@/hooks/clock/useLocalNow';
-import {
-  usePayRules,
-  useReportOverview,
-} from '@/hooks/reports/useReportQueries';
+import { usePayRules } from '@/hooks/payRules/usePayRules';
+import { useReportOverview } from '@/hooks/reports/useReportQueries';
 
 import { Column, ProgressTrack, Row } from '@/components/atoms';
 import { FilterChip } from '@/components/molecules';
@@ -25,7 +23,7 @@ export function ReportsScreen() {
   const [period, setPeriod] = useState(() => getMonthPeriod(today));
   const [employeeIds, setEmployeeIds] = useState<string[] | null>(null);
   const [isPeriodSheetOpen, setIsPeriodSheetOpen] = useState(false);
-  const { data: payRules } = usePayRules();
+  const payRules = usePayRules().data?.versions;
   const query = { employeeIds, range: period.range };
   const { overviewQuery, progress } = useReportOverview(query);
   // A report of a single batch goes from 0 to 1 at once, and needs no progress bar.
@@ -50,11 +48,7 @@ export function ReportsScreen() {
         <Column isFlexible>
           <ReportPeriodStepper onChange={setPeriod} period={period} />
         </Column>
-        <EmployeeFilter
-          listedCount={overviewQuery.data?.employees.length}
-          onChange={setEmployeeIds}
-          selectedIds={employeeIds}
-        />
+        <EmployeeFilter onChange={setEmployeeIds} selectedIds={employeeIds} />
       </Row>
       {isInProgress && (
         <ProgressTrack fraction={progress} label="Adding up hours" />

@@ -4,6 +4,7 @@ import type { ExportColumn, NumberFormat } from '@/domain/reports/export/types';
 import { utils, write } from 'xlsx/dist/xlsx.mini.min';
 
 import { DAY_MIN, DAY_MS, HOUR_MIN } from '@/domain/time/units';
+import { memoizeFunction } from '@/utils/memoizeFunction';
 
 /** Excel's serial number of 1970-01-01. */
 const EPOCH_SERIAL = 25_569;
@@ -48,18 +49,17 @@ function createTextCell(text: string): CellObject {
   return { t: 's', v: text, z: '@' };
 }
 
-function createCell<Row>(
-  column: ExportColumn<Row>,
-  row: Row,
-): CellObject | undefined {
-  if (column.format === 'text') {
-    const text = column.getValue(row);
-    return text === null ? undefined : createTextCell(text);
-  }
-  const value = column.getValue(row);
-  return value === null
-    ? undefined
-    : NUMBER_CELL_FACTORIES[column.format](value);
+/** Equal values share one cell object, since most of a column's values repeat. */
+function createCellFactory<Row>(column: ExportColumn<Row>) {
+  const getCell = memoizeFunction((value: number | string) =>
+    column.format === 'text'
+      ? createTextCell(String(value))
+      : NUMBER_CELL_FACTORIES[column.format](Number(value)),
+  );
+  return (row: Row) => {
+    const value = column.getValue(row);
+    return value === null ? undefined : getCell(value);
+  };
 }
 
 /** Returns a sheet that has only its header row until `appendRows` is called. */
@@ -67,13 +67,14 @@ export function createSheet<Row>(
   name: string,
   columns: ExportColumn<Row>[],
 ): Sheet & { appendRows: (rows: Row[]) => void } {
+  const cellFactories = columns.map(createCellFactory);
   const cellRows: Sheet['cellRows'] = [
     columns.map(({ header }) => createTextCell(header)),
   ];
   return {
     appendRows(rows) {
       for (const row of rows) {
-        cellRows.push(columns.map((column) => createCell(column, row)));
+        cellRows.push(cellFactories.map((getCell) => getCell(row)));
       }
     },
     cellRows,

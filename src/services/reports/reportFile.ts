@@ -5,6 +5,7 @@ import type { ReportQuery } from './reportBatches';
 
 import { getEmployee } from '@/data/employeeRepository';
 import { getSettings } from '@/data/settingsRepository';
+import { getUtcOffsetMin } from '@/domain/time/localTime';
 import { createExportFile } from '@/services/files/createExportFile';
 
 export type ExportServices = Pick<AppServices, 'clock' | 'database' | 'files'>;
@@ -14,11 +15,12 @@ export async function loadExportContext(
   { range }: ReportQuery,
 ): Promise<ExportContext> {
   const { mode, workplaceName } = await getSettings(database);
+  const timeZone = clock.getTimeZone();
   return {
     deviceMode: mode,
     exportedAt: clock.getTime(),
+    getUtcOffsetMin: (instant) => getUtcOffsetMin(instant, timeZone),
     range,
-    timeZone: clock.getTimeZone(),
     workplaceName,
   };
 }

@@ -1,3 +1,4 @@
+import type { SummaryRow } from '@/domain/reports/export/summaryTables';
 import type {
   AuditedReport,
   ExportContext,
@@ -13,6 +14,7 @@ import {
   PUNCH_COLUMNS,
 } from '@/domain/reports/export/punchTable';
 import {
+  getSummaryRow,
   SUMMARY_COLUMNS,
   TOTAL_COLUMNS,
 } from '@/domain/reports/export/summaryTables';
@@ -27,19 +29,23 @@ export function createReportWorkbook(context: ExportContext) {
   const punchSheet = createSheet('Punches', PUNCH_COLUMNS);
   const correctionSheet = createSheet('Corrections', CORRECTION_COLUMNS);
   const totalSheet = createSheet('Totals', TOTAL_COLUMNS);
-  const reports: AuditedReport[] = [];
+  const summaryRows: SummaryRow[] = [];
+  let dayCount = 0;
 
   return {
     appendReport(report: AuditedReport): void {
-      reports.push(report);
+      dayCount += report.days.length;
+      summaryRows.push(getSummaryRow(report));
       daySheet.appendRows(listDayRows(report, context.deviceMode));
       punchSheet.appendRows(listPunchRows(report));
-      correctionSheet.appendRows(listCorrectionRows(report, context.timeZone));
+      correctionSheet.appendRows(listCorrectionRows(report, context));
     },
     encodeSheets(): Uint8Array {
-      if (reports.some(({ days }) => days.length > 0)) {
-        summarySheet.appendRows(reports);
-        totalSheet.appendRows([{ ...context, figures: sumFigures(reports) }]);
+      if (dayCount > 0) {
+        summarySheet.appendRows(summaryRows);
+        totalSheet.appendRows([
+          { ...context, figures: sumFigures(summaryRows) },
+        ]);
       }
       return encodeWorkbook([
         daySheet,

@@ -10,7 +10,7 @@ export function DisabledReason({ reason }: { reason: string }) {
   const { colors } = useTheme();
   return (
     <Row gap={8} style={styles.row}>
-      <Info color={colors.mutedText} size={16} />
+      <Info color={colors.mutedText} size={16} style={styles.icon} />
       <LiveText tone="mutedText" variant="caption">
         {reason}
       </LiveText>
@@ -19,5 +19,6 @@ export function DisabledReason({ reason }: { reason: string }) {
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   row: { justifyContent: 'center' },
 });

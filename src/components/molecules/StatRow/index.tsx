@@ -1,8 +1,11 @@
-import type { Tone } from '@/assets/theme';
+import type { TextVariant, Tone } from '@/assets/theme';
 
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable, Typography } from '@/components/atoms';
+
+/** Three longer values do not fit on one line of a phone at the title size. */
+const MAX_TITLE_VALUE_LENGTH = 6;
 
 interface Stat {
   label: string;
@@ -11,11 +14,17 @@ interface Stat {
   value: string;
 }
 
-function StatCell({ label, onPress, tone, value }: Stat) {
+function StatCell({
+  label,
+  onPress,
+  tone,
+  value,
+  variant,
+}: Stat & { variant: TextVariant }) {
   const cellProps = { 'aria-label': `${label}: ${value}`, style: styles.cell };
   const content = (
     <>
-      <Typography isTabular tone={tone} variant="title">
+      <Typography isTabular tone={tone} variant={variant}>
         {value}
       </Typography>
       <Typography tone="mutedText" variant="caption">
@@ -36,10 +45,17 @@ function StatCell({ label, onPress, tone, value }: Stat) {
 
 /** Large figures, each above its label. */
 export function StatRow({ stats }: { stats: Stat[] }) {
+  const hasLongValue = stats.some(
+    ({ value }) => value.length > MAX_TITLE_VALUE_LENGTH,
+  );
   return (
     <View style={styles.row}>
       {stats.map((stat) => (
-        <StatCell key={stat.label} {...stat} />
+        <StatCell
+          key={stat.label}
+          {...stat}
+          variant={hasLongValue ? 'heading' : 'title'}
+        />
       ))}
     </View>
   );

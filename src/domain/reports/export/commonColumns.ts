@@ -7,7 +7,7 @@ import { getEpochDay } from '@/domain/time/dates';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/units';
 
 /** Leaves room for the filter button beside a header. */
-const HEADER_PADDING = 3;
+const HEADER_PADDING = 2;
 
 const VALUE_WIDTHS: Record<NumberFormat, number> = {
   count: 8,

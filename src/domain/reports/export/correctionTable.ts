@@ -4,11 +4,11 @@ import type {
   PunchType,
 } from '@/domain/attendance/types';
 import type { Employee } from '@/domain/employees/types';
-import type { AuditedReport, ExportColumn } from './types';
+import type { AuditedReport, ExportColumn, ExportContext } from './types';
 
 import { PUNCH_TYPE_LABELS } from '@/domain/attendance/labels';
 import { formatClockTime } from '@/domain/time/format';
-import { getLocalDate, getUtcOffsetMin } from '@/domain/time/localTime';
+import { getLocalDate } from '@/domain/time/localTime';
 import { groupItems } from '@/utils/collections';
 
 import {
@@ -33,8 +33,8 @@ interface Change {
 
 interface CorrectionRow extends Change {
   employee: Employee;
-  /** A correction stores no UTC offset, so its time is shown in this zone. */
-  timeZone: string;
+  /** The UTC offset of `correctedAt`. */
+  utcOffsetMin: number;
 }
 
 const ACTION_LABELS: Record<PunchCorrection['action'], string> = {
@@ -51,8 +51,11 @@ export const CORRECTION_COLUMNS: ExportColumn<CorrectionRow>[] = [
   createTextColumn('Old value', 22, ({ oldValue }) => oldValue),
   createTextColumn('New value', 22, ({ newValue }) => newValue),
   createTextColumn('Reason', 44, ({ reason }) => reason),
-  createNumberColumn('Corrected at', 'dateTime', ({ correctedAt, timeZone }) =>
-    getLocalDateTime(correctedAt, getUtcOffsetMin(correctedAt, timeZone)),
+  createNumberColumn(
+    'Corrected at',
+    'dateTime',
+    ({ correctedAt, utcOffsetMin }) =>
+      getLocalDateTime(correctedAt, utcOffsetMin),
   ),
 ];
 
@@ -105,7 +108,7 @@ function convertBreakOverride({
 /** Returns the punch corrections and break overrides of `report`, in the order they were made. */
 export function listCorrectionRows(
   report: AuditedReport,
-  timeZone: string,
+  context: ExportContext,
 ): CorrectionRow[] {
   const correctionsByPunch = groupItems(
     report.corrections,
@@ -118,5 +121,9 @@ export function listCorrectionRows(
   );
   return [...punchChanges, ...report.breakOverrides.map(convertBreakOverride)]
     .sort((left, right) => left.correctedAt - right.correctedAt)
-    .map((change) => ({ ...change, employee: report.employee, timeZone }));
+    .map((change) => ({
+      ...change,
+      employee: report.employee,
+      utcOffsetMin: context.getUtcOffsetMin(change.correctedAt),
+    }));
 }

@@ -4,7 +4,6 @@ import type { ExportColumn, ExportContext } from './types';
 
 import { getEmployeeStatus } from '@/domain/employees/labels';
 import { getEpochDay } from '@/domain/time/dates';
-import { getUtcOffsetMin } from '@/domain/time/localTime';
 
 import {
   createNumberColumn,
@@ -29,8 +28,20 @@ const PERIOD_COLUMNS: ExportColumn<{ figures: ReportFigures }>[] = [
   ),
 ];
 
+export type SummaryRow = Omit<EmployeeReport, 'days'>;
+
+/** Drops the days of `report`, so that a long export does not keep every punch in memory. */
+export function getSummaryRow({
+  cumulativeLeaveDays,
+  employee,
+  figures,
+  remainingLeaveDays,
+}: EmployeeReport): SummaryRow {
+  return { cumulativeLeaveDays, employee, figures, remainingLeaveDays };
+}
+
 /** One row for each employee. */
-export const SUMMARY_COLUMNS: ExportColumn<EmployeeReport>[] = [
+export const SUMMARY_COLUMNS: ExportColumn<SummaryRow>[] = [
   ...EMPLOYEE_COLUMNS,
   ...PERIOD_COLUMNS,
   createNumberColumn(
@@ -60,8 +71,11 @@ export const TOTAL_COLUMNS: ExportColumn<
   ),
   createNumberColumn('To', 'date', ({ range }) => getEpochDay(range.endDate)),
   ...PERIOD_COLUMNS,
-  createNumberColumn('Exported at', 'dateTime', ({ exportedAt, timeZone }) =>
-    getLocalDateTime(exportedAt, getUtcOffsetMin(exportedAt, timeZone)),
+  createNumberColumn(
+    'Exported at',
+    'dateTime',
+    ({ exportedAt, getUtcOffsetMin }) =>
+      getLocalDateTime(exportedAt, getUtcOffsetMin(exportedAt)),
   ),
   createTextColumn(
     'Exported from',

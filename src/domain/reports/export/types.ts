@@ -38,6 +38,7 @@ export interface ExportContext {
   deviceMode: DeviceMode;
   exportedAt: number;
   range: DateRange;
-  timeZone: string;
+  /** Returns the device's UTC offset at an instant that is stored without one. */
+  getUtcOffsetMin: (instant: number) => number;
   workplaceName: string;
 }

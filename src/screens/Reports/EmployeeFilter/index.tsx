@@ -9,8 +9,6 @@ import { EmployeePickerSheet } from '@/components/organisms';
 import { formatCount, formatNumber } from '@/utils/text';
 
 interface EmployeeFilterProps {
-  /** The number of employees in the report. Undefined while it loads. */
-  listedCount: number | undefined;
   onChange: (employeeIds: string[] | null) => void;
   /** Null selects everyone. */
   selectedIds: string[] | null;
@@ -20,17 +18,12 @@ function formatPeopleCount(employeeIds: string[]): string {
   return formatCount(employeeIds.length, 'person', 'people');
 }
 
-export function EmployeeFilter({
-  listedCount,
-  onChange,
-  selectedIds,
-}: EmployeeFilterProps) {
+export function EmployeeFilter({ onChange, selectedIds }: EmployeeFilterProps) {
   const { data: employees = [] } = useEmployeesIncludingDeleted();
   // The selection in the open sheet. Null while the sheet is closed.
   const [draftIds, setDraftIds] = useState<string[] | null>(null);
-  const everyoneLabel = listedCount
-    ? `All ${formatNumber(listedCount)}`
-    : 'All';
+  const everyoneLabel =
+    employees.length > 1 ? `All ${formatNumber(employees.length)}` : 'All';
 
   function applySelection(employeeIds: string[]) {
     setDraftIds(null);

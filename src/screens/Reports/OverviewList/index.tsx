@@ -22,7 +22,8 @@ import { HoursChart } from '@/components/reports/HoursChart';
 
 import { DAY_FLAGS } from '@/domain/attendance/punchLog';
 import { getEmployeeStatus } from '@/domain/employees/labels';
-import { formatDuration } from '@/domain/time/format';
+import { joinDetails } from '@/domain/reports/labels';
+import { formatDuration, formatDurationWithUnits } from '@/domain/time/format';
 import { formatCount } from '@/utils/text';
 
 interface OverviewListProps {
@@ -35,17 +36,16 @@ function describeEmployeeFigures({
   figures,
 }: EmployeeFigures): string {
   const status = getEmployeeStatus(employee);
-  return [
+  return joinDetails([
     status !== 'Active' && status,
     formatCount(figures.workedDayCount, 'day'),
-    figures.leaveMin > 0 && `${formatDuration(figures.leaveMin)} leave`,
+    figures.leaveMin > 0 &&
+      `${formatDurationWithUnits(figures.leaveMin)} leave`,
     figures.overtimeMin > 0 &&
-      `${formatDuration(figures.overtimeMin)} overtime`,
+      `${formatDurationWithUnits(figures.overtimeMin)} overtime`,
     figures.flaggedDayCount > 0 && `${figures.flaggedDayCount} to fix`,
     figures.runningShiftCount > 0 && 'Working',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function OverviewList({ overview, period }: OverviewListProps) {
