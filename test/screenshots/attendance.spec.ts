@@ -42,6 +42,20 @@ test('admin menu without problems', async ({ captureScreen, device }) => {
   await captureScreen('today-empty');
 });
 
+test('people without a way to punch', async ({ captureScreen, device }) => {
+  await device.open({
+    employees: [{ name: 'Amara Okafor' }, { name: 'Noah Bennett' }],
+  });
+  await device.openAdmin();
+  await device.pressButton(/^2 people can’t punch yet/);
+  await captureScreen('admin-no-method');
+  await device.pressButton(/^Noah/);
+  await device.runSql('UPDATE employees SET qrToken = id');
+  await device.pressButton('Back');
+  await getVisibleText(device, 'All done').waitFor();
+  await captureScreen('admin-no-method-done');
+});
+
 test('punch log', async ({ captureScreen, device, page }) => {
   await device.open('demo');
   await device.stallSql(/ORDER BY rawTime DESC, id DESC/);

@@ -4,10 +4,11 @@ import type { Punch } from '@/domain/attendance/types';
 
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLocalNow } from '@/hooks/clock/useLocalNow';
 
-import { ButtonRow, DateTimeField } from '@/components/molecules';
+import { DateTimeField } from '@/components/molecules';
 
 import { findPairingDate } from '@/domain/attendance/punchTime';
 import { formatClockTime } from '@/domain/time/format';
@@ -15,6 +16,9 @@ import { HOUR_MS } from '@/domain/time/units';
 
 /** For a missing punch, the picker opens this far from its counterpart. */
 const TYPICAL_SHIFT_MS = 8 * HOUR_MS;
+
+const MIN_DATE_WIDTH = 156;
+const MIN_TIME_WIDTH = 116;
 
 interface TimeFieldsProps {
   control: Control<PunchFields>;
@@ -28,6 +32,7 @@ function getPickerStartTime({ rawTime, type, utcOffsetMin }: Punch): string {
 
 export function TimeFields({ control, counterpart }: TimeFieldsProps) {
   const now = useLocalNow();
+  const { fontScale } = useWindowDimensions();
   const { field: date } = useController({ control, name: 'date' });
   const { field: time, fieldState } = useController({
     control,
@@ -54,22 +59,30 @@ export function TimeFields({ control, counterpart }: TimeFieldsProps) {
   }
 
   return (
-    <ButtonRow>
-      <DateTimeField
-        label="Date"
-        maximumDate={now.date}
-        mode="date"
-        onChange={changeDate}
-        value={date.value}
-      />
-      <DateTimeField
-        errorMessage={fieldState.error?.message}
-        label="Time"
-        mode="time"
-        onChange={changeTime}
-        placeholder={hasTime ? undefined : 'Choose'}
-        value={hasTime ? time.value : pickerStartTime}
-      />
-    </ButtonRow>
+    <View style={styles.row}>
+      <View style={{ flexBasis: MIN_DATE_WIDTH * fontScale, flexGrow: 1 }}>
+        <DateTimeField
+          label="Date"
+          maximumDate={now.date}
+          mode="date"
+          onChange={changeDate}
+          value={date.value}
+        />
+      </View>
+      <View style={{ flexBasis: MIN_TIME_WIDTH * fontScale, flexGrow: 1 }}>
+        <DateTimeField
+          errorMessage={fieldState.error?.message}
+          label="Time"
+          mode="time"
+          onChange={changeTime}
+          placeholder={hasTime ? undefined : 'Choose'}
+          value={hasTime ? time.value : pickerStartTime}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+});
