@@ -96,6 +96,10 @@ export class FaceTrack {
     if (latest === null || employeeId === null || !this.isLive()) {
       return null;
     }
+    // The embedding of a face that is turned away could read as another identity.
+    if (latest.hint !== null) {
+      return null;
+    }
     if (!this.isLatestFaceSampled) {
       await this.sampleIdentity(latest);
     }

@@ -26,9 +26,8 @@ export interface RecognitionState {
 export interface RecognitionSession {
   /**
    * Call at the moment of the punch. Resolves the match only if the latest frame
-   * is under 500 ms old, and its face is live and by itself matches the matched
-   * employee. After null, keep processing frames: a face that failed here loses
-   * its `employeeId`, and regains it if it matches again.
+   * is under 500 ms old and has no hint, and its face is live and by itself matches
+   * the matched employee. After null, call it again when the next frame is processed.
    */
   confirmMatch(monotonicTimeMs: number): Promise<FaceMatch | null>;
   processFrame(

@@ -156,6 +156,16 @@ describe('confirmMatch', () => {
     expect(await confirmMatch()).toBeNull();
   });
 
+  it('waits until a face that is turned away faces the camera', async () => {
+    const { confirmMatch, playClip } = await recognizeAlice();
+
+    await playClip([{ ...ALICE, yawDeg: 50 }]);
+    expect(await confirmMatch()).toBeNull();
+
+    await playClip([ALICE]);
+    expect(await confirmMatch()).toMatchObject({ employeeId: 'alice' });
+  });
+
   it('refuses after a frame whose analysis failed', async () => {
     const { analyzer, confirmMatch, playClip } = await recognizeAlice();
     jest
