@@ -2,11 +2,24 @@ import { z } from 'zod';
 
 import { splitIntoBatches } from '@/utils/collections';
 
-/** Crockford's base 32. Its length divides 256, so every symbol is equally likely. */
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const GROUP_LENGTH = 4;
+const ALPHABET = '0123456789ACDEFGHJKMNPRTVWXY';
 
-/** 16 symbols hold 80 bits. */
+/** The letters that `ALPHABET` omits, and the symbols that they resemble in handwriting. */
+const SYMBOL_ALIASES: Record<string, string> = {
+  B: '8',
+  I: '1',
+  L: '1',
+  O: '0',
+  Q: '0',
+  S: '5',
+  U: 'V',
+  Z: '2',
+};
+
+const GROUP_LENGTH = 4;
+const LINE_GROUP_COUNT = 2;
+
+/** 16 symbols hold about 76 bits. */
 export const RECOVERY_CODE_LENGTH = 16;
 
 /** Returns one symbol for each byte of `randomBytes`. */
@@ -16,22 +29,23 @@ export function encodeRecoveryCode(randomBytes: Uint8Array): string {
     .join('');
 }
 
-/** Returns `7KQ2-M9XD-4TBW-H6RC` for `7KQ2M9XD4TBWH6RC`. */
+/** Returns `7KA2-M9XD` and `4TEW-H6RC` on two lines, which fit any screen at any text size. */
 export function formatRecoveryCode(code: string): string {
-  return splitIntoBatches([...code], GROUP_LENGTH)
-    .map((symbols) => symbols.join(''))
-    .join('-');
+  const groups = splitIntoBatches([...code], GROUP_LENGTH).map((symbols) =>
+    symbols.join(''),
+  );
+  return splitIntoBatches(groups, LINE_GROUP_COUNT)
+    .map((lineGroups) => lineGroups.join('-'))
+    .join('\n');
 }
 
-/** Drops separators, and replaces the letters that `ALPHABET` omits with the symbols that they resemble. */
-function normalizeRecoveryCode(text: string): string {
+/** Drops separators and resolves `SYMBOL_ALIASES`. */
+export function normalizeRecoveryCode(text: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()
     .replaceAll(/[^\dA-Z]/g, '')
-    .replaceAll(/[IL]/g, '1')
-    .replaceAll('O', '0')
-    .replaceAll('U', 'V');
+    .replaceAll(/[A-Z]/g, (letter) => SYMBOL_ALIASES[letter] ?? letter);
 }
 
 export const recoveryFormSchema = z.object({

@@ -58,7 +58,7 @@ export function buildLeaveDayExample(rules: PayRules): RuleExample {
   const halfDay = formatDurationWithUnits(computeLeaveMin(0.5, rules));
   return {
     premise: 'In reports, leave counts as',
-    result: `${fullDay} a day · ${halfDay} a half day`,
+    result: `${fullDay} for a full day\n${halfDay} for a half day`,
   };
 }
 

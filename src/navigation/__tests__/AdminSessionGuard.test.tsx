@@ -3,6 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { ServicesContext } from '@/context/services';
+import { SettingsContext } from '@/context/settings';
 import { reportUserActivity } from '@/hooks/access/userActivity';
 import { createQueryClient } from '@/hooks/queryClient';
 import { createAppStore } from '@/store';
@@ -22,6 +23,7 @@ import { AdminSessionGuard } from '../AdminSessionGuard';
 
 let clock;
 let queryClient;
+let setKeepAwake;
 let store;
 
 function isUnlocked() {
@@ -63,13 +65,16 @@ beforeEach(() => {
   resetAppState();
   clock = createFakeClock();
   queryClient = createQueryClient(jest.fn());
+  setKeepAwake = jest.fn();
   store = createAppStore();
   store.dispatch(unlockAdminSession());
   render(
-    <ServicesContext value={{ clock }}>
+    <ServicesContext value={{ clock, setKeepAwake }}>
       <QueryClientProvider client={queryClient}>
         <Provider store={store}>
-          <AdminSessionGuard />
+          <SettingsContext value={{ mode: 'personal' }}>
+            <AdminSessionGuard />
+          </SettingsContext>
         </Provider>
       </QueryClientProvider>
     </ServicesContext>,
@@ -171,6 +176,14 @@ describe('a session with a running mutation', () => {
     await advanceTime(2 * MINUTE_MS);
 
     expect(isUnlocked()).toBe(false);
+  });
+
+  it('keeps a personal device awake until the mutation completes', async () => {
+    const completeMutation = await startMutation();
+
+    await runAndFlush(completeMutation);
+
+    expect(setKeepAwake.mock.calls).toEqual([[true], [false]]);
   });
 
   it('locks after 30 minutes', async () => {

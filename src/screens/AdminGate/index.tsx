@@ -35,7 +35,7 @@ export function AdminGateScreen({
           onPress={() => navigation.navigate('AdminRecovery', { destination })}
         />
       }
-      title="Admin access"
+      title="Unlock"
     >
       <AdminPinPad
         onAccepted={startSession}

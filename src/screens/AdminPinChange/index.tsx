@@ -18,7 +18,7 @@ export function AdminPinChangeScreen({
   function savePin(pin: string) {
     return mutation.mutateAsync(pin, {
       onSuccess() {
-        showSuccessBanner('Admin PIN changed');
+        showSuccessBanner('Admin PIN changed. Your recovery code is the same.');
         navigation.goBack();
       },
     });

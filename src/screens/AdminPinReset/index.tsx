@@ -1,12 +1,17 @@
 import type { ScreenProps } from '@/navigation/types';
 
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
 import { useResetAdminPin } from '@/hooks/access/useAdminCredentials';
 import { createStackReset, listEntryRoutes } from '@/navigation/adminStack';
 
 import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
-import { LinkButton } from '@/components/atoms';
+import { Button, LinkButton } from '@/components/atoms';
+import { StateMessage } from '@/components/molecules';
 import { showSuccessBanner } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
+
+import { describeError } from '@/utils/errors';
 
 /** Follows a correct recovery code, which stays valid until the new PIN is stored. */
 export function AdminPinResetScreen({
@@ -21,27 +26,38 @@ export function AdminPinResetScreen({
   }
 
   function savePin(pin: string) {
-    return mutation.mutateAsync(pin, {
-      onSuccess() {
-        showSuccessBanner('Admin PIN changed');
-        openAdminMenu({ hasRecoveryCode: false });
-      },
-    });
+    // The promise keeps the keypad busy; `mutation.error` reports a failure.
+    return mutation
+      .mutateAsync(pin, {
+        onSuccess() {
+          showSuccessBanner('Admin PIN changed');
+          openAdminMenu({ hasRecoveryCode: false });
+        },
+      })
+      .catch(() => undefined);
   }
 
   return (
-    <ScreenLayout
-      footer={
-        mutation.isError && (
+    <ScreenLayout title="Reset admin PIN">
+      {mutation.isError ? (
+        <StateMessage
+          icon={TriangleAlert}
+          message={`${describeError(mutation.error)}\nYour recovery code still works.`}
+          title="The new PIN wasn’t saved"
+          tone="danger"
+        >
+          <Button
+            label="Try again"
+            onPress={() => savePin(mutation.variables)}
+          />
           <LinkButton
             label="Continue without a new PIN"
             onPress={() => openAdminMenu({ hasRecoveryCode: true })}
           />
-        )
-      }
-      title="Reset admin PIN"
-    >
-      <NewAdminPinPad onConfirmed={savePin} title="Choose a new admin PIN" />
+        </StateMessage>
+      ) : (
+        <NewAdminPinPad onConfirmed={savePin} title="Choose a new admin PIN" />
+      )}
     </ScreenLayout>
   );
 }

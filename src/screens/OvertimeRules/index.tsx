@@ -43,6 +43,7 @@ function OvertimeForm(props: RuleFormProps) {
         control={control}
         label="Regular hours in a day"
         name="dailyThreshold"
+        subtitle="For long days"
         suggestedHours="8"
         title={RULE_LABELS.dailyOvertimeThresholdMin}
       />
@@ -50,6 +51,7 @@ function OvertimeForm(props: RuleFormProps) {
         control={control}
         label="Regular hours in a week"
         name="weeklyThreshold"
+        subtitle="For long weeks"
         suggestedHours="40"
         title={RULE_LABELS.weeklyOvertimeThresholdMin}
       />

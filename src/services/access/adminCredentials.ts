@@ -9,6 +9,7 @@ import {
 } from '@/data/adminCredentialsRepository';
 import {
   encodeRecoveryCode,
+  normalizeRecoveryCode,
   RECOVERY_CODE_LENGTH,
 } from '@/domain/access/recoveryCode';
 import { generateRandomBytes } from '@/services/crypto/random';
@@ -28,7 +29,7 @@ async function hashRecoveryCode(crypto: CryptoProvider, code: string | null) {
   if (code === null) {
     return { recoveryCodeHash: null, recoveryCodeSalt: null };
   }
-  const { hash, salt } = await hashSecret(crypto, code);
+  const { hash, salt } = await hashSecret(crypto, normalizeRecoveryCode(code));
   return { recoveryCodeHash: hash, recoveryCodeSalt: salt };
 }
 
@@ -91,7 +92,6 @@ export async function hasRecoveryCode({
   return recoveryCodeHash !== null;
 }
 
-/** `code` is the output of `recoveryFormSchema`. */
 export function verifyRecoveryCode(
   { crypto, database, lockoutTracker }: AccessServices,
   code: string,
@@ -102,6 +102,6 @@ export function verifyRecoveryCode(
     if (hash === null || salt === null) {
       return false;
     }
-    return verifySecret(crypto, code, { hash, salt });
+    return verifySecret(crypto, normalizeRecoveryCode(code), { hash, salt });
   });
 }

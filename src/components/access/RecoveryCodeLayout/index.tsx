@@ -1,6 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -18,6 +19,8 @@ import { ScreenIntro } from '../ScreenIntro';
 
 interface RecoveryCodeLayoutProps {
   code: string;
+  /** Off by default, because the next user of a kiosk could paste a copied code. */
+  isCopyable?: boolean;
   /** The write that stores `code`. */
   mutation: { error: unknown; isPending: boolean };
   onConfirm: () => unknown;
@@ -29,6 +32,7 @@ interface RecoveryCodeLayoutProps {
 /** Shows a new recovery code and asks the owner to confirm having saved it. */
 export function RecoveryCodeLayout({
   code,
+  isCopyable = false,
   mutation,
   onConfirm,
   onSkip,
@@ -56,7 +60,15 @@ export function RecoveryCodeLayout({
         title="Save your recovery code"
       />
       <Card isHighlighted>
-        <Typography isCentered isTabular selectable variant="heading">
+        <Typography
+          // Makes screen readers spell the code.
+          aria-label={[...code].join(' ')}
+          isCentered
+          isTabular
+          selectable={isCopyable}
+          style={styles.code}
+          variant="title"
+        >
           {formatRecoveryCode(code)}
         </Typography>
       </Card>
@@ -73,10 +85,14 @@ export function RecoveryCodeLayout({
         />
         <ListRow
           leading={<IconCircle icon={EyeOff} />}
-          subtitle="Anyone who has it can change the admin PIN."
+          subtitle="Anyone who has it can reset the PIN."
           title="Keep it away from this device"
         />
       </ListCard>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { letterSpacing: 4, lineHeight: 38 },
+});

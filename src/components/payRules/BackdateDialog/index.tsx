@@ -73,8 +73,7 @@ export function BackdateDialog({
               <ListRow
                 key={name}
                 subtitle={`Was: ${[...oldValues].join(', then ')}`}
-                title={RULE_LABELS[name]}
-                value={formatRuleValue(name, newRules)}
+                title={`${RULE_LABELS[name]}: ${formatRuleValue(name, newRules)}`}
               />
             );
           })}

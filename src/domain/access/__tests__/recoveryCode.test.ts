@@ -19,24 +19,25 @@ function parseCode(code: string) {
 }
 
 describe('encodeRecoveryCode', () => {
-  it('maps the 256 byte values evenly onto 32 symbols', () => {
+  it('gives even the likeliest code a probability below 2 ** -74', () => {
     const symbols = [
       ...encodeRecoveryCode(
         Uint8Array.from({ length: 256 }, (_, byte) => byte),
       ),
     ];
-
-    const counts = [...new Set(symbols)].map(
-      (symbol) => symbols.filter((other) => other === symbol).length,
+    const maxCount = Math.max(
+      ...symbols.map(
+        (symbol) => symbols.filter((other) => other === symbol).length,
+      ),
     );
 
-    expect(counts).toEqual(Array(32).fill(8));
+    expect((maxCount / 256) ** RECOVERY_CODE_LENGTH).toBeLessThan(2 ** -74);
   });
 });
 
 describe('formatRecoveryCode', () => {
-  it('separates groups of four symbols', () => {
-    expect(formatRecoveryCode('7KQ2M9XD4TBWH6RC')).toBe('7KQ2-M9XD-4TBW-H6RC');
+  it('puts two groups of four symbols on each line', () => {
+    expect(formatRecoveryCode('7KA2M9XD4TEWH6RC')).toBe('7KA2-M9XD\n4TEW-H6RC');
   });
 });
 
@@ -57,14 +58,14 @@ describe('recoveryFormSchema', () => {
   });
 
   it('reads look-alike letters as the symbols of the alphabet', () => {
-    expect(parseCode('OoIi-LlUu-2345-6789')).toBe('001111VV23456789');
+    expect(parseCode('OoIi-LlUu-BbQq-SsZz')).toBe('001111VV88005522');
   });
 
   it('reads full-width characters', () => {
-    expect(parseCode('７ＫＱ２－M9XD－4TBW－H6RC')).toBe('7KQ2M9XD4TBWH6RC');
+    expect(parseCode('７ＫＡ２－M9XD－4TEW－H6RC')).toBe('7KA2M9XD4TEWH6RC');
   });
 
-  it.each(['', '7KQ2-M9XD-4TBW-H6R', '7KQ2-M9XD-4TBW-H6RCC'])(
+  it.each(['', '7KA2-M9XD-4TEW-H6R', '7KA2-M9XD-4TEW-H6RCC'])(
     'rejects the length of %j',
     (code) => {
       expect(parseCode(code)).toBeUndefined();

@@ -36,7 +36,7 @@ it.each([1, 4, 7])(
 it('shows a full and a half day of leave', () => {
   expect(
     buildLeaveDayExample(buildPayRules({ leaveDayHours: 7.5 })).result,
-  ).toBe('7 h 30 min a day · 3 h 45 min a half day');
+  ).toBe('7 h 30 min for a full day\n3 h 45 min for a half day');
 });
 
 it.each([

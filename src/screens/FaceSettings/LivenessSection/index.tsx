@@ -13,7 +13,7 @@ import { LIVENESS_LABELS } from '@/domain/settings/labels';
 const LIVENESS_CHOICES = [
   {
     description:
-      'Asks for a head turn in a random direction. Harder to fool, but every punch takes longer.',
+      'Asks for a head turn in a random direction. Slower, and a well-timed video can still pass.',
     icon: ShieldCheck,
     title: LIVENESS_LABELS.strict,
     value: 'strict',
@@ -43,8 +43,7 @@ export function LivenessSection(props: LivenessSectionProps) {
   return (
     <Section title="Photo check">
       <Typography tone="mutedText" variant="caption">
-        Tells a real person from a held-up photo. No level stops every replayed
-        video.
+        Tells a real person from a held-up photo.
       </Typography>
       <ChoiceGroup {...props} choices={LIVENESS_CHOICES} label="Photo check" />
     </Section>

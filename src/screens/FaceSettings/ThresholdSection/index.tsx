@@ -59,9 +59,7 @@ export function ThresholdSection({ onChange, value }: ThresholdSectionProps) {
   return (
     <Section title="Match threshold">
       <Typography tone="mutedText" variant="caption">
-        How closely a face must match its enrolment, from{' '}
-        {formatMatchThreshold(MIN_MATCH_THRESHOLD)} to{' '}
-        {formatMatchThreshold(MAX_MATCH_THRESHOLD)}.
+        How closely a face must match its enrolment.
       </Typography>
       <Card>
         <Row>

@@ -13,6 +13,7 @@ interface ThresholdCardProps {
   label: string;
   name: 'dailyThreshold' | 'weeklyThreshold';
   /** Fills the input when the switch is turned on. */
+  subtitle: string;
   suggestedHours: string;
   title: string;
 }
@@ -22,7 +23,7 @@ export function ThresholdCard({
   label,
   name,
   suggestedHours,
-  title,
+  ...rowProps
 }: ThresholdCardProps) {
   const { field, fieldState } = useController({ control, name });
   const hours = field.value;
@@ -31,7 +32,7 @@ export function ThresholdCard({
       <SwitchRow
         isOn={hours !== null}
         onChange={(isOn) => field.onChange(isOn ? suggestedHours : null)}
-        title={title}
+        {...rowProps}
       />
       {hours !== null && (
         <LabelledField errorMessage={fieldState.error?.message} label={label}>

@@ -8,6 +8,7 @@ export function RecoveryStep({ draft, route }: StepProps) {
   return (
     <RecoveryCodeLayout
       code={draft.recoveryCode}
+      isCopyable
       mutation={draft.mutation}
       onConfirm={draft.finishPersonalSetup}
       title={formatStepTitle(route.name, draft.mode)}

@@ -14,7 +14,7 @@ import {
 
 const PIN = '007042';
 const NEW_PIN = '918273';
-const CODE = '7KQ2M9XD4TBWH6RC';
+const CODE = '7KA2M9XD4TEWH6RC';
 const NEW_CODE = 'ZZZZ1111YYYY2222';
 const ACCEPTED = { status: 'accepted' };
 const REJECTED = { status: 'rejected' };
@@ -59,6 +59,12 @@ describe('verifyAdminPin', () => {
 });
 
 describe('verifyRecoveryCode', () => {
+  it('ignores case and separators', async () => {
+    expect(await verifyRecoveryCode(kiosk, '7ka2-m9xd 4tew h6rc')).toEqual(
+      ACCEPTED,
+    );
+  });
+
   it('accepts the code while the PIN is locked', async () => {
     await exhaustAttempts(verifyAdminPin);
 

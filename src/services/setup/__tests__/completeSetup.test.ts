@@ -33,7 +33,7 @@ const PERSONAL_INPUT = {
     name: 'Amara Okafor',
     pin: '564738',
   },
-  recoveryCode: '7KQ2M9XD4TBWH6RC',
+  recoveryCode: '7KA2M9XD4TEWH6RC',
 };
 
 let device;
