@@ -11,6 +11,6 @@ export function buildPunchRequest(
 }
 
 /** Resolves every punch, voided ones included, in the order they were stored. */
-export function listAllPunches({ database }: AppServices) {
+export function listAllPunches({ database }: Pick<AppServices, 'database'>) {
   return database.execute<Punch>('SELECT * FROM punches ORDER BY id');
 }

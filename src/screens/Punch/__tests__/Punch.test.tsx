@@ -1,11 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { App } from '@/App';
 import { updateSettings } from '@/data/settingsRepository';
+import { createKiosk } from '@test/builders/device';
 import { buildBlink, holdScene } from '@test/face/scenes';
-import { createCameraKiosk } from '@test/punch/cameraKiosk';
+import { createScriptedCamera } from '@test/punch/scriptedCamera';
 import { seedEnrolledEmployee } from '@test/punch/seedFace';
 
 const AMARA = { identity: 'Amara' };
@@ -23,12 +24,13 @@ async function renderReadyApp(onRender = jest.fn()) {
 }
 
 async function showAmara() {
-  await kiosk.playClip([...holdScene(AMARA), ...buildBlink(AMARA)]);
+  await act(() => kiosk.playClip([...holdScene(AMARA), ...buildBlink(AMARA)]));
   await screen.findByText('Hi Amara, tap Clock In');
 }
 
 beforeEach(async () => {
-  kiosk = await createCameraKiosk();
+  const services = await createKiosk();
+  kiosk = { ...services, ...createScriptedCamera(services.clock) };
   await seedEnrolledEmployee(kiosk, 'Amara', { id: 'amara' });
 });
 
@@ -42,7 +44,7 @@ it('does not render for frames that change nothing', async () => {
   await showAmara();
   onRender.mockClear();
 
-  await kiosk.playClip(holdScene(AMARA, 30));
+  await act(() => kiosk.playClip(holdScene(AMARA, 30)));
 
   expect(onRender).not.toHaveBeenCalled();
 });
@@ -51,7 +53,7 @@ it('requests more frames once a face appears', async () => {
   await renderReadyApp();
   const idleIntervalMs = kiosk.getCameraProps().frameIntervalMs;
 
-  await kiosk.playClip([AMARA]);
+  await act(() => kiosk.playClip([AMARA]));
 
   expect(kiosk.getCameraProps().frameIntervalMs).toBeLessThan(idleIntervalMs);
 });
