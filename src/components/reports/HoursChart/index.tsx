@@ -93,7 +93,7 @@ export function HoursChart({ dates, range }: HoursChartProps) {
         ))}
       </View>
       <ChartAxis bars={bars} />
-      <Row gap={0} style={styles.legend}>
+      <Row gap={8} style={styles.legend}>
         <Row aria-hidden>
           <LegendItem color={colors.accent} label="Worked" />
           <LegendItem color={colors.warning} label="Leave" />
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     height: BAR_AREA_HEIGHT + SEGMENT_GAP + MIN_SEGMENT_HEIGHT,
   },
-  legend: { columnGap: 12, flexWrap: 'wrap', justifyContent: 'space-between' },
+  legend: { flexWrap: 'wrap', justifyContent: 'space-between' },
   segment: { borderRadius: 3, maxWidth: 32, width: '72%' },
   swatch: { borderRadius: 2, height: 8, width: 8 },
 });

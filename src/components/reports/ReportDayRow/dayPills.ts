@@ -2,7 +2,7 @@ import type { Tone } from '@/assets/theme';
 import type { ReportDay } from '@/domain/reports/computeEmployeeReport';
 
 import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';
-import { formatDurationWithUnits } from '@/domain/time/format';
+import { formatDuration } from '@/domain/time/format';
 
 interface Pill {
   label: string;
@@ -24,13 +24,13 @@ export function listDayPills({ figures, workDay }: ReportDay): Pill[] {
   }
   if (figures.leaveDays > 0) {
     pills.push({
-      label: `${formatDurationWithUnits(figures.leaveMin)} leave`,
+      label: `${formatDuration(figures.leaveMin)} leave`,
       tone: 'warning',
     });
   }
   if (figures.overtimeMin > 0) {
     pills.push({
-      label: `${formatDurationWithUnits(figures.overtimeMin)} overtime`,
+      label: `${formatDuration(figures.overtimeMin)} overtime`,
       tone: 'link',
     });
   }

@@ -6,25 +6,33 @@ import { ListCard, ListRow, Notice } from '@/components/molecules';
 import { ModalSheet } from '@/components/organisms';
 
 import { hasUncheckedFlag } from '@/domain/attendance/dayFlags';
-import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
 import {
   DAY_FLAG_LABELS,
   PUNCH_ACTION_LABELS,
   PUNCH_METHOD_LABELS,
 } from '@/domain/attendance/labels';
+import { getPunchDate } from '@/domain/attendance/punchLog';
 import { describeRoundedSpan } from '@/domain/reports/labels';
-import { formatDate, formatDuration } from '@/domain/time/format';
+import {
+  formatClockTime,
+  formatDate,
+  formatDuration,
+} from '@/domain/time/format';
 
 interface DayPunchesSheetProps {
   onClose: () => void;
   workDay: WorkDay;
 }
 
-function describePunchSource({ editedReason, method }: Punch): string {
-  const methodLabel = PUNCH_METHOD_LABELS[method];
-  return editedReason === null
-    ? methodLabel
-    : `${methodLabel} · Edited: “${editedReason}”`;
+function describePunchSource(punch: Punch, workDate: string): string {
+  const punchDate = getPunchDate(punch);
+  return [
+    punchDate !== workDate && formatDate(punchDate, 'shortWeekdayDate'),
+    PUNCH_METHOD_LABELS[punch.method],
+    punch.editedReason !== null && `Edited: “${punch.editedReason}”`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** Shows a day's punches as they were recorded, and what they count as. */
@@ -38,9 +46,9 @@ export function DayPunchesSheet({ onClose, workDay }: DayPunchesSheetProps) {
           <ListRow
             key={punch.id}
             leading={<IconCircle {...PUNCH_TYPE_ICONS[punch.type]} />}
-            subtitle={describePunchSource(punch)}
+            subtitle={describePunchSource(punch, date)}
             title={PUNCH_ACTION_LABELS[punch.type]}
-            value={formatPunchTime(punch, date)}
+            value={formatClockTime(punch.rawTime, punch.utcOffsetMin)}
           />
         ))}
         {roundedSpan !== null && (
