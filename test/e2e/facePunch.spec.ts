@@ -100,6 +100,17 @@ test('a second clock-in is stored after the question', async ({
   expect(await listStoredPunches(device)).toHaveLength(2);
 });
 
+test('a mistaken clock-out is changed to a clock-in', async ({ device }) => {
+  await device.open({ employees: [AMARA] });
+  await punchByFace(device, AMARA.face, 'Clock Out');
+  await punchByFace(device, AMARA.face, 'Clock In');
+
+  await device.pressButton('Change to Clock In');
+
+  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(await listStoredPunches(device)).toMatchObject([{ type: 'in' }]);
+});
+
 test('a double tap stores one punch', async ({ device, page }) => {
   await device.open({ employees: [AMARA] });
   await showEnrolledFace(device, AMARA.face);

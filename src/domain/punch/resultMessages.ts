@@ -40,7 +40,8 @@ export function describeUnrecordedResult(
   switch (result.status) {
     case 'already_in':
       return {
-        detail: 'Leaving? Cancel, then tap Clock Out.',
+        detail:
+          'This punch isn’t recorded yet. If you’re leaving, cancel and tap Clock Out.',
         headline: `Already clocked in at ${formatDeviceTimeAndDay(result.openPunch, result.today, is24Hour)} – record anyway?`,
       };
     case 'duplicate': {

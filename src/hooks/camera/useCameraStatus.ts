@@ -23,6 +23,19 @@ export interface CameraStatus {
   state: 'failed' | 'pending' | CameraAccess;
 }
 
+function getRestartDelayMs(
+  lastDelayMs: number,
+  sinceLastFailureMs: number,
+): number {
+  if (sinceLastFailureMs >= BACKOFF_RESET_MS) {
+    return MIN_RESTART_DELAY_MS;
+  }
+  // One failed session can report several errors.
+  return sinceLastFailureMs < lastDelayMs
+    ? lastDelayMs
+    : Math.min(2 * lastDelayMs, MAX_RESTART_DELAY_MS);
+}
+
 function useCameraAccess(): 'pending' | CameraAccess {
   const { camera } = useServices();
   const isFocused = useIsFocused();
@@ -52,10 +65,10 @@ export function useCameraStatus(): CameraStatus {
   function reportError() {
     const time = clock.getMonotonicTime();
     const lastFailure = lastFailureRef.current;
-    const delayMs =
-      time - lastFailure.time < BACKOFF_RESET_MS
-        ? Math.min(2 * lastFailure.delayMs, MAX_RESTART_DELAY_MS)
-        : MIN_RESTART_DELAY_MS;
+    const delayMs = getRestartDelayMs(
+      lastFailure.delayMs,
+      time - lastFailure.time,
+    );
     lastFailureRef.current = { delayMs, time };
     setRestartDelayMs(delayMs);
   }

@@ -22,7 +22,7 @@ export type FaceServices = KeyServices & Pick<AppServices, 'database'>;
  * - `unreadable`: the key store rejects the read.
  * - `mismatched`: the key fails to decrypt at least one template.
  */
-export type FaceKeyStatus = 'mismatched' | 'missing' | 'ready' | 'unreadable';
+type FaceKeyStatus = 'mismatched' | 'missing' | 'ready' | 'unreadable';
 
 export class FaceKeyError extends UserError {
   constructor() {
