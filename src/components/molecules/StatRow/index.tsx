@@ -1,11 +1,14 @@
 import type { TextVariant, Tone } from '@/assets/theme';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Touchable, Typography } from '@/components/atoms';
 
 /** Three longer values do not fit on one line of a phone at the title size. */
 const MAX_TITLE_VALUE_LENGTH = 6;
+
+/** The narrowest window that fits four labels side by side at the default text size. */
+const MIN_FOUR_COLUMN_WIDTH = 310;
 
 interface Stat {
   label: string;
@@ -15,13 +18,17 @@ interface Stat {
 }
 
 function StatCell({
+  isHalfWidth,
   label,
   onPress,
   tone,
   value,
   variant,
-}: Stat & { variant: TextVariant }) {
-  const cellProps = { 'aria-label': `${label}: ${value}`, style: styles.cell };
+}: Stat & { isHalfWidth: boolean; variant: TextVariant }) {
+  const cellProps = {
+    'aria-label': `${label}: ${value}`,
+    style: [styles.cell, isHalfWidth && styles.halfWidth],
+  };
   const content = (
     <>
       <Typography isTabular tone={tone} variant={variant}>
@@ -45,6 +52,9 @@ function StatCell({
 
 /** Large figures, each above its label. */
 export function StatRow({ stats }: { stats: Stat[] }) {
+  const { fontScale, width } = useWindowDimensions();
+  const hasTwoColumns =
+    stats.length === 4 && width / fontScale < MIN_FOUR_COLUMN_WIDTH;
   const hasLongValue = stats.some(
     ({ value }) => value.length > MAX_TITLE_VALUE_LENGTH,
   );
@@ -54,6 +64,7 @@ export function StatRow({ stats }: { stats: Stat[] }) {
         <StatCell
           key={stat.label}
           {...stat}
+          isHalfWidth={hasTwoColumns}
           variant={hasLongValue ? 'heading' : 'title'}
         />
       ))}
@@ -63,5 +74,6 @@ export function StatRow({ stats }: { stats: Stat[] }) {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1 },
+  halfWidth: { flexBasis: '40%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });
