@@ -1,5 +1,5 @@
 import type { MinuteInterval } from './breaks';
-import type { WorkDayRules } from './payRules';
+import type { BreakRule, WorkDayRules } from './payRules';
 import type { PunchEvent, Session, WorkSpan } from './types';
 
 import { MINUTE_MS } from '@/domain/time/units';
@@ -41,7 +41,10 @@ function buildEmptySpan(sessions: Session<PunchEvent>[]): WorkSpan {
   };
 }
 
-/** Rounds the complete `sessions` of one work day and subtracts the break. */
+/**
+ * Rounds the complete `sessions` of one work day and subtracts the break.
+ * `overrideBreakMin` replaces the break rule, but gaps between sessions stay unpaid.
+ */
 export function computeWorkSpan(
   sessions: Session<PunchEvent>[],
   rules: WorkDayRules,
@@ -54,7 +57,11 @@ export function computeWorkSpan(
 
   const { inPunch } = completeSessions[0];
   const { outPunch } = completeSessions[completeSessions.length - 1];
-  const { breakRule, roundInDir, roundOutDir, roundUnitMin } = rules;
+  const { roundInDir, roundOutDir, roundUnitMin } = rules;
+  const breakRule: BreakRule | null =
+    overrideBreakMin === null
+      ? rules.breakRule
+      : { breakMin: overrideBreakMin, thresholdMin: 0, type: 'threshold' };
   const roundedIn = roundPunchTime(inPunch, roundUnitMin, roundInDir);
   // A session shorter than the unit can round to an out before its in.
   const roundedOut = Math.max(
@@ -70,8 +77,7 @@ export function computeWorkSpan(
   const spanMin = span.end - span.start;
   const breakMin = Math.min(
     spanMin,
-    overrideBreakMin ??
-      computeBreakMin(span, listGaps(completeSessions), breakRule),
+    computeBreakMin(span, listGaps(completeSessions), breakRule),
   );
 
   return {
@@ -84,4 +90,12 @@ export function computeWorkSpan(
     roundedOut,
     workedMin: spanMin - breakMin,
   };
+}
+
+/** Returns the minutes between `sessions` that fall within their rounded span. */
+export function computeGapMin(
+  sessions: Session<PunchEvent>[],
+  rules: WorkDayRules,
+): number {
+  return computeWorkSpan(sessions, rules, 0).breakMin;
 }

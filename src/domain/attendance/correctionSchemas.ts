@@ -28,12 +28,16 @@ export const punchFormSchema = z.object({
 export type PunchFields = z.output<typeof punchFormSchema>;
 
 /** Validates the break of a work day whose rounded span is `spanMin` long. */
-export function createBreakFormSchema(spanMin: number) {
+export function createBreakFormSchema(spanMin: number, gapMin: number) {
   const formatMessage = 'Enter whole minutes, such as 0 or 30.';
   return z.object({
     breakMin: createDecimalSchema(formatMessage).pipe(
       z
         .number()
+        .min(
+          gapMin,
+          `The ${gapMin} min spent clocked out can’t be paid. If they were worked, correct the punches.`,
+        )
         .max(
           spanMin,
           `The break can’t be longer than the day’s ${spanMin} min.`,

@@ -11,7 +11,7 @@ it.each([
 it.each(['', '-5', '7.5', '481'])(
   'refuses a break of "%s" in a span of 480 min',
   (breakMin) => {
-    const result = createBreakFormSchema(480).safeParse({
+    const result = createBreakFormSchema(480, 0).safeParse({
       breakMin,
       reason: 'Lunch',
     });
@@ -21,10 +21,18 @@ it.each(['', '-5', '7.5', '481'])(
 );
 
 it.each([0, 480])('accepts a break of %i in a span of 480 min', (breakMin) => {
-  const fields = createBreakFormSchema(480).parse({
+  const fields = createBreakFormSchema(480, 0).parse({
     breakMin: String(breakMin),
     reason: 'Lunch',
   });
 
   expect(fields.breakMin).toBe(breakMin);
+});
+
+it('refuses a break shorter than the time clocked out', () => {
+  const fields = { breakMin: '29', reason: 'Lunch' };
+
+  expect(() => createBreakFormSchema(480, 30).parse(fields)).toThrow(
+    '30 min spent clocked out',
+  );
 });

@@ -160,6 +160,16 @@ describe('break override', () => {
     ).toBe(540);
   });
 
+  it('does not pay the gap of a split shift', () => {
+    const breakOverrides = [{ breakMin: 0, date: DATE }];
+
+    const day = computeDay(['10:00', '14:00', '17:00', '22:00'], rules, {
+      breakOverrides,
+    });
+
+    expect(day.workedMin).toBe(540);
+  });
+
   it('is undone by a later override of null', () => {
     const breakOverrides = [
       { breakMin: 0, date: DATE },

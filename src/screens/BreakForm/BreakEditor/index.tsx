@@ -17,7 +17,10 @@ import { ErrorNotice, FormTextField } from '@/components/molecules';
 import { UnsavedChangesGuard } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
-import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
+import {
+  computeGapMin,
+  computeWorkSpan,
+} from '@/domain/attendance/computeWorkSpan';
 import { createBreakFormSchema } from '@/domain/attendance/correctionSchemas';
 import { formatDate, formatDurationWithUnits } from '@/domain/time/format';
 
@@ -34,7 +37,10 @@ export function BreakEditor({
   const overrideBreak = useOverrideBreak(detail);
   const restoreBreak = useOverrideBreak(detail);
   const [isRestoring, setIsRestoring] = useState(false);
-  const schema = createBreakFormSchema(day.workedMin + day.breakMin);
+  const schema = createBreakFormSchema(
+    day.workedMin + day.breakMin,
+    computeGapMin(day.sessions, rules),
+  );
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { breakMin: String(day.breakMin), reason: '' },
     mode: 'onChange',

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Column, Row, StatusPill, Typography } from '@/components/atoms';
 import { ListCard, ListRow } from '@/components/molecules';
 
-import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
+import { computeGapMin } from '@/domain/attendance/computeWorkSpan';
 import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
 import {
   formatClockTime,
@@ -35,17 +35,9 @@ function describeBreakSource(
   day: WorkDay,
   { hasBreakOverride, rules }: WorkDayDetail,
 ): string {
-  const gapMin = computeWorkSpan(
-    day.sessions,
-    { ...rules, breakRule: null },
-    null,
-  ).breakMin;
-  const hasGaps = gapMin > 0;
+  const hasGaps = computeGapMin(day.sessions, rules) > 0;
   if (hasBreakOverride) {
-    const paidGapMin = gapMin - day.breakMin;
-    return paidGapMin > 0
-      ? `Set by hand, so ${formatDurationWithUnits(paidGapMin)} clocked out is paid`
-      : 'Set by hand';
+    return hasGaps ? 'Set by hand, with time clocked out' : 'Set by hand';
   }
   if (rules.breakRule === null) {
     return hasGaps ? 'Time clocked out' : 'No automatic break';
