@@ -1,10 +1,9 @@
 import type { ScreenProps } from '@/navigation/types';
 
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState } from 'react';
 
-import { IconCircle } from '@/components/atoms';
-import { NewPinPad, showSuccessBanner } from '@/components/organisms';
+import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
+import { showSuccessBanner } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
 import { ImportFlow } from './ImportFlow';
@@ -36,11 +35,9 @@ export function SetupRestoreScreen() {
   }
   return (
     <ScreenLayout title="Restore from a backup">
-      <NewPinPad
-        emblem={<IconCircle icon={LockKeyhole} size={72} />}
+      <NewAdminPinPad
         onConfirmed={setAdminPin}
-        prompt="6 digits. A backup doesn’t include the old one."
-        title="Choose an admin PIN"
+        title="Choose a new admin PIN"
       />
     </ScreenLayout>
   );

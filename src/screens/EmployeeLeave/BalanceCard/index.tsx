@@ -7,7 +7,7 @@ import { Card, Column, Row, Typography } from '@/components/atoms';
 import { describeNextExpiry } from '@/domain/leave/labels';
 import { formatCount } from '@/utils/text';
 
-import { BalanceRing } from './BalanceRing';
+import { BalanceRing } from '../BalanceRing';
 
 export function BalanceCard({ summary }: { summary: LeaveSummary }) {
   const { balanceDays, usedDays } = summary;

@@ -10,8 +10,8 @@ import { Notice } from '@/components/molecules';
 import { ConfirmDialog } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
-import { ComparisonCard } from './ComparisonCard';
-import { describeLostPunches, getConfirmationText } from './importText';
+import { ComparisonCard } from '../ComparisonCard';
+import { describeLostPunches, getConfirmationText } from '../importText';
 
 interface SummaryStepProps extends VerifiedBackup {
   adminPin?: string;

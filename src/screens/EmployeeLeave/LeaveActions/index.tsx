@@ -13,7 +13,7 @@ import {
 } from '@/domain/leave/leaveRequest';
 import { formatDate } from '@/domain/time/format';
 
-import { CancelLeaveButton } from './CancelLeaveButton';
+import { CancelLeaveButton } from '../CancelLeaveButton';
 
 interface LeaveActionsProps {
   days: LeaveRequest['days'];

@@ -9,8 +9,8 @@ import { Button } from '@/components/atoms';
 import { ErrorNotice, StateMessage } from '@/components/molecules';
 import { ScreenLayout } from '@/components/templates';
 
-import { PassphraseStep } from './PassphraseStep';
-import { SummaryStep } from './SummaryStep';
+import { PassphraseStep } from '../PassphraseStep';
+import { SummaryStep } from '../SummaryStep';
 
 interface ImportFlowProps {
   /** The new admin PIN of a device that has not been set up. */

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import type { CalendarState } from './calendarContext';
+import type { CalendarState } from '../calendarContext';
 
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { Card, Row, StatusPill } from '@/components/atoms';
 
-import { CalendarContext } from './calendarContext';
-import { CalendarDay } from './CalendarDay';
-import { CalendarHeader } from './CalendarHeader';
+import { CalendarContext } from '../calendarContext';
+import { CalendarDay } from '../CalendarDay';
+import { CalendarHeader } from '../CalendarHeader';
 
 const MONDAY = 1;
 const CALENDAR_THEME = {

@@ -1,6 +1,6 @@
 import type { DateData } from 'react-native-calendars';
 import type { Theme } from '@/assets/theme';
-import type { CalendarState } from './calendarContext';
+import type { CalendarState } from '../calendarContext';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { BRAND_COLORS, getTint, RADII } from '@/assets/theme';
 import { isWeekend } from '@/domain/time/dates';
 import { formatDate } from '@/domain/time/format';
 
-import { useCalendarState } from './calendarContext';
+import { useCalendarState } from '../calendarContext';
 
 function getDayColors(date: string, state: CalendarState, theme: Theme) {
   const { colors } = theme;

@@ -4,7 +4,7 @@ import { PeriodStepper } from '@/components/molecules';
 import { addMonths } from '@/domain/time/dates';
 import { formatDate } from '@/domain/time/format';
 
-import { useCalendarState } from './calendarContext';
+import { useCalendarState } from '../calendarContext';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
