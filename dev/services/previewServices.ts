@@ -27,6 +27,10 @@ export function createPreviewServices(
     playFeedback(type) {
       activity.feedback.push(type);
     },
+    setColorScheme(colorScheme) {
+      document.body.style.colorScheme =
+        colorScheme === 'system' ? 'light dark' : colorScheme;
+    },
     setKeepAwake(isEnabled) {
       activity.isKeptAwake = isEnabled;
     },

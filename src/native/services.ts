@@ -4,7 +4,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import { getRandomValues, subtle } from 'react-native-quick-crypto';
 
@@ -39,6 +39,10 @@ export const nativeServices: PlatformServices = {
   loadModel,
   openConnection,
   playFeedback: createFeedbackPlayer(),
+  setColorScheme: (colorScheme) =>
+    Appearance.setColorScheme(
+      colorScheme === 'system' ? 'unspecified' : colorScheme,
+    ),
   setKeepAwake: (isEnabled) =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
   uses24HourClock,

@@ -24,6 +24,8 @@ export interface PlatformServices {
   openConnection: () => Promise<SqlConnection>;
   /** Plays the haptic pattern and the sound for `type`. Never throws. */
   playFeedback: (type: FeedbackType) => void;
+  /** Makes the system's pickers and dialogs follow the app's theme. */
+  setColorScheme: (colorScheme: 'dark' | 'light' | 'system') => void;
   setKeepAwake: (isEnabled: boolean) => void;
   uses24HourClock: () => boolean;
 }

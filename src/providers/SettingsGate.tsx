@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useServices } from '@/context/services';
@@ -16,7 +17,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings/defaults';
 
 /** Loads the settings, and then provides them and their theme. */
 export function SettingsGate({ children }: { children: ReactNode }) {
-  const { database } = useServices();
+  const { database, setColorScheme } = useServices();
   const systemTheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const {
     data: settings,
@@ -26,13 +27,15 @@ export function SettingsGate({ children }: { children: ReactNode }) {
     queryFn: () => findSettings(database),
     queryKey: ['settings'],
   });
+  const { theme } = settings ?? DEFAULT_SETTINGS;
+  useEffect(() => setColorScheme(theme), [setColorScheme, theme]);
+
   if (error) {
     return <FailureScreen error={error} onRetry={refetch} type="database" />;
   }
   if (settings === undefined) {
     return <LaunchScreen />;
   }
-  const { theme } = settings ?? DEFAULT_SETTINGS;
   return (
     <SettingsContext value={settings}>
       <ThemeContext value={THEMES[theme === 'system' ? systemTheme : theme]}>

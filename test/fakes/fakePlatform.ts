@@ -36,6 +36,7 @@ export async function createFakePlatform() {
     loadModel: (name) => Promise.reject(new Error(`model ${name} has no fake`)),
     openConnection: async () => createSqlJsConnection(sqlite),
     playFeedback: () => undefined,
+    setColorScheme: () => undefined,
     setKeepAwake: () => undefined,
     uses24HourClock: () => true,
   };

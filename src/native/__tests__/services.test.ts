@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 
 import { nativeServices } from '../services';
 
@@ -23,3 +23,17 @@ it('opens the system settings', async () => {
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])(
+  'passes the %s colour scheme to Appearance as %s',
+  (colorScheme, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    nativeServices.setColorScheme(colorScheme);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expected);
+  },
+);
