@@ -16,17 +16,7 @@ export function mountPanel(container: HTMLElement): void {
   if (visualViewport) {
     bindViewportToBody(visualViewport);
   }
-  // An open modal of the app would otherwise take the focus back from the panel.
-  window.addEventListener(
-    'focus',
-    (event) => {
-      if (event.composedPath().includes(container)) {
-        event.stopPropagation();
-      }
-    },
-    { capture: true },
-  );
-  // The top layer is outside the frame, and above the app's modals.
+  // The top layer is outside the frame.
   container.showPopover();
   createRoot(container).render(<Panel />);
 }

@@ -128,7 +128,7 @@ html {
   }
 }
 
-/* The body is the device's screen. Containment also confines the app's modals to it. */
+/* The body is the device's screen. */
 @media (min-width: 900px) {
   html[data-frame] {
     display: grid;

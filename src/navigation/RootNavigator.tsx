@@ -6,6 +6,8 @@ import { reportUserActivity } from '@/hooks/access/userActivity';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { lockAdminSession, selectIsUnlocked } from '@/store/adminSession';
 
+import { PortalHost } from '@/components/organisms';
+
 import { AdminSessionGuard } from './AdminSessionGuard';
 import { accessScreens } from './groups/access';
 import { attendanceScreens } from './groups/attendance';
@@ -34,6 +36,7 @@ function RootStack() {
 
   return (
     <Stack.Navigator
+      screenLayout={({ children }) => <PortalHost>{children}</PortalHost>}
       screenListeners={({ route }) => ({
         focus: () => handleFocus(route.name),
       })}
@@ -74,7 +77,6 @@ function RootStack() {
 export function RootNavigator() {
   const isUnlocked = useAppSelector(selectIsUnlocked);
   return (
-    // These events bubble through the React tree, so they also arrive from modals.
     <View
       onPointerDown={reportUserActivity}
       onTouchStart={reportUserActivity}

@@ -7,6 +7,7 @@ export * from './ExportSheet';
 export * from './ModalSheet';
 export * from './NewPinPad';
 export * from './PinPad';
+export * from './Portal';
 export * from './QueryContent';
 export * from './SelectRow';
 export * from './UnsavedChangesGuard';

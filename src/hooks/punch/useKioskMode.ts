@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { useServices } from '@/context/services';
 import { useSettings } from '@/context/settings';
+import { useBackButton } from '@/hooks/app/useBackButton';
 
 /** On a kiosk, keeps the display awake and stops Android's back button from leaving the enclosing screen. */
 export function useKioskMode(): void {
@@ -19,14 +19,5 @@ export function useKioskMode(): void {
     return () => setKeepAwake(false);
   }, [isKiosk, setKeepAwake]);
 
-  useEffect(() => {
-    if (!isKiosk || !isFocused || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => true,
-    );
-    return () => subscription.remove();
-  }, [isFocused, isKiosk]);
+  useBackButton(isKiosk && isFocused, () => undefined);
 }

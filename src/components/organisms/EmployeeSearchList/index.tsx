@@ -45,7 +45,7 @@ export function EmployeeSearchList<
         getKey={({ id }) => id}
         header={deferredText === '' ? header : undefined}
         items={matches}
-        // A new list starts at the top, and FlashList throws on the late layout event of a filtered-out row.
+        // Each search starts at the top of its results.
         key={deferredText}
         renderRow={renderRow}
       />

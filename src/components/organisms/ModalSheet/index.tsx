@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import X from 'lucide-react-native/icons/x';
+import { useLayoutEffect } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,13 +13,14 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/context/theme';
+import { useBackButton } from '@/hooks/app/useBackButton';
 
 import {
   Column,
   EntryTransition,
   IconButton,
+  LiveText,
   Row,
-  Typography,
 } from '@/components/atoms';
 
 import {
@@ -27,6 +29,8 @@ import {
   RADII,
   SCREEN_PADDING,
 } from '@/assets/theme';
+
+import { Portal } from '../Portal';
 
 const SHEET_MARGIN = 8;
 
@@ -41,7 +45,7 @@ interface ModalSheetProps {
   title: string;
 }
 
-/** A floating sheet that shows while it is mounted. iOS shows only one at a time, unless they are nested. */
+/** A floating sheet that shows while it is mounted. */
 export function ModalSheet({
   children,
   footer,
@@ -52,6 +56,8 @@ export function ModalSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  useBackButton(true, () => onClose?.());
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   const sheetStyle = {
     backgroundColor: colors.background,
     borderColor: colors.outline,
@@ -60,13 +66,7 @@ export function ModalSheet({
   };
 
   return (
-    <Modal
-      navigationBarTranslucent
-      onRequestClose={() => onClose?.()}
-      statusBarTranslucent
-      supportedOrientations={['landscape', 'portrait', 'portrait-upside-down']}
-      transparent
-    >
+    <Portal>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isWide && styles.centered]}
@@ -78,12 +78,13 @@ export function ModalSheet({
           tabIndex={-1}
         />
         <EntryTransition
+          role="dialog"
           style={[styles.sheet, hasOwnScrolling && styles.tall, sheetStyle]}
         >
           <Row style={styles.header}>
-            <Typography role="heading" style={styles.title} variant="heading">
+            <LiveText role="heading" style={styles.title} variant="heading">
               {title}
-            </Typography>
+            </LiveText>
             {onClose && (
               <IconButton
                 icon={X}
@@ -109,7 +110,7 @@ export function ModalSheet({
           {footer ? <Column style={styles.content}>{footer}</Column> : null}
         </EntryTransition>
       </KeyboardAvoidingView>
-    </Modal>
+    </Portal>
   );
 }
 
