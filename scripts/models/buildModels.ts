@@ -34,9 +34,9 @@ const MODEL_SOURCES: ModelSource[] = [
     sha256: 'c603fa6149219a3e9487dc9abd7a0c24474c77263273d24868378cdf40aa26d1',
   },
   {
-    build: convertEmbeddingModel,
+    build: () => convertEmbeddingModel('int8'),
     name: 'face_embedding',
-    sha256: '04bb63ec233fa2df442e5e7ed98096b60863e25f270cab1bd9c36ace055376d7',
+    sha256: '8e6d4c52281291517d247985f8b4e7e224b2fa37537e6863b41d56b2f5363147',
   },
 ];
 

@@ -3,6 +3,7 @@ import type { Weight } from './readFaceApiWeights';
 import type { GraphTensor } from './serializeTflite';
 
 import { GraphBuilder } from './graphBuilder';
+import { quantizeFilter } from './quantizeFilter';
 import { readFaceApiWeights } from './readFaceApiWeights';
 import { serializeTflite } from './serializeTflite';
 
@@ -27,13 +28,8 @@ const RESIDUAL_BLOCK_NAMES = [
   'conv256_down_out',
 ];
 
-function dequantizeWeight({ data, quantization }: Weight): Float32Array {
-  const { scale, zeroPoint } = quantization ?? { scale: 1, zeroPoint: 0 };
-  return Float32Array.from(data, (value) => scale * (value - zeroPoint));
-}
-
 /** Moves the output axis from last to first: HWIO becomes OHWI. */
-function moveOutputAxisFirst({ data, quantization, shape }: Weight): Weight {
+function moveOutputAxisFirst({ data, shape }: Weight): Weight {
   const [outputCount] = shape.slice(-1);
   const inputCount = data.length / outputCount;
   return {
@@ -41,36 +37,43 @@ function moveOutputAxisFirst({ data, quantization, shape }: Weight): Weight {
       const outputIndex = Math.floor(index / inputCount);
       return data[(index % inputCount) * outputCount + outputIndex];
     }),
-    quantization,
     shape: [outputCount, ...shape.slice(0, -1)],
   };
 }
 
-/**
- * Returns convolution `name` and the per-channel scale layer that follows it, with
- * that layer's offsets folded into the bias. Folding its scales into the filter
- * would require float32 weights, which are four times the size.
- */
+/** Returns convolution `name` with the per-channel scale layer that follows it folded in. */
 function readLayer(
   weights: Record<string, Weight>,
   name: string,
-): Record<'bias' | 'filter' | 'scales', Weight> {
-  const bias = dequantizeWeight(weights[`${name}/conv/bias`]);
-  const scales = dequantizeWeight(weights[`${name}/scale/weights`]);
-  const offsets = dequantizeWeight(weights[`${name}/scale/biases`]);
-  const shape = [scales.length];
+): Record<'bias' | 'filter', Weight> {
+  const bias = weights[`${name}/conv/bias`];
+  const filter = weights[`${name}/conv/filters`];
+  const scales = weights[`${name}/scale/weights`].data;
+  const offsets = weights[`${name}/scale/biases`].data;
   return {
     bias: {
-      data: bias.map((value, index) => value + offsets[index] / scales[index]),
-      shape,
+      ...bias,
+      data: bias.data.map(
+        (value, index) => value * scales[index] + offsets[index],
+      ),
     },
-    filter: moveOutputAxisFirst(weights[`${name}/conv/filters`]),
-    scales: { data: scales, shape },
+    filter: moveOutputAxisFirst({
+      ...filter,
+      data: filter.data.map(
+        (value, index) => value * scales[index % scales.length],
+      ),
+    }),
   };
 }
 
-/** Returns dlib's ResNet as a `.tflite` file: 150×150 RGB in 0..255 to 128 floats. */
-export function convertEmbeddingModel(): Uint8Array {
+/**
+ * Returns dlib's ResNet as a `.tflite` file: 150×150 RGB in 0..255 to 128 floats.
+ * `filterType` applies to the residual blocks. The first convolution has only
+ * three input channels, for which int8 kernels are slower.
+ */
+export function convertEmbeddingModel(
+  filterType: 'float32' | 'int8',
+): Uint8Array {
   const weights = readFaceApiWeights();
   const graph = new GraphBuilder();
 
@@ -80,13 +83,13 @@ export function convertEmbeddingModel(): Uint8Array {
     stride: number,
     activation: Activation,
   ): GraphTensor {
-    const { bias, filter, scales } = readLayer(weights, name);
-    const convolved = graph.addConvolution(
+    const { bias, filter } = readLayer(weights, name);
+    return graph.addConvolution(
       input,
-      { bias, filter: graph.addDequantization(filter) },
+      { bias, filter: filterType === 'int8' ? quantizeFilter(filter) : filter },
       stride,
+      activation,
     );
-    return graph.addProduct(convolved, scales, activation);
   }
 
   function addResidualBlock(input: GraphTensor, name: string): GraphTensor {
@@ -123,16 +126,18 @@ export function convertEmbeddingModel(): Uint8Array {
     'none',
   );
 
-  let features = addLayer(normalized, 'conv32_down', 2, 'relu');
+  let features = graph.addConvolution(
+    normalized,
+    readLayer(weights, 'conv32_down'),
+    2,
+    'relu',
+  );
   features = graph.addPooling(features, 'maxPool', 3);
   for (const name of RESIDUAL_BLOCK_NAMES) {
     features = addResidualBlock(features, name);
   }
   features = graph.addPooling(features, 'averagePool', features.shape[1]);
-  graph.addFullyConnected(
-    features,
-    graph.addDequantization(moveOutputAxisFirst(weights.fc)),
-  );
+  graph.addFullyConnected(features, moveOutputAxisFirst(weights.fc));
 
   return serializeTflite(
     graph.operators,

@@ -5,8 +5,8 @@ const OPERATOR_TYPES = {
   add: { builtinCode: 0, optionsType: 11, version: 1 },
   averagePool: { builtinCode: 1, optionsType: 5, version: 1 },
   convolution: { builtinCode: 3, optionsType: 1, version: 1 },
-  dequantize: { builtinCode: 6, optionsType: 38, version: 2 },
   fullyConnected: { builtinCode: 9, optionsType: 8, version: 1 },
+  int8Convolution: { builtinCode: 3, optionsType: 1, version: 5 },
   maxPool: { builtinCode: 17, optionsType: 5, version: 1 },
   multiply: { builtinCode: 18, optionsType: 21, version: 1 },
   pad: { builtinCode: 34, optionsType: 22, version: 1 },
@@ -48,18 +48,12 @@ export class GraphBuilder {
     ]);
   }
 
-  /** The runtime converts a constant to float32 once, when it loads the model. */
-  addDequantization(constant: GraphTensor): GraphTensor {
-    return constant.quantization
-      ? this.addOperator('dequantize', [constant], constant.shape)
-      : constant;
-  }
-
   /** `filter` is OHWI. Padding is SAME when `stride` is 1, and VALID otherwise. */
   addConvolution(
     input: GraphTensor,
     { bias, filter }: { bias: GraphTensor; filter: GraphTensor },
     stride: number,
+    activation: Activation,
   ): GraphTensor {
     const [channelCount, filterSize] = filter.shape;
     const size =
@@ -67,13 +61,14 @@ export class GraphBuilder {
         ? input.shape[1]
         : getValidSize(input.shape[1], filterSize, stride);
     return this.addOperator(
-      'convolution',
+      filter.channelScales ? 'int8Convolution' : 'convolution',
       [input, filter, bias],
       [1, size, size, channelCount],
       [
         stride === 1 ? PADDINGS.same : PADDINGS.valid,
         { int32: stride },
         { int32: stride },
+        ACTIVATIONS[activation],
       ],
     );
   }

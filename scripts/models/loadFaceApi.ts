@@ -7,7 +7,12 @@ import { getFaceApiPath } from './modelPaths';
 
 /** Resolves face-api, the reference implementation, on WebAssembly with its fastest models loaded. */
 export async function loadFaceApi(): Promise<typeof faceApi> {
-  await setBackend('wasm');
+  // The silent fallback is plain JavaScript, which is 30 times slower and would inflate our speed-up.
+  if (!(await setBackend('wasm'))) {
+    throw new Error(
+      "setBackend('wasm') failed, expected face-api to load before LiteRT",
+    );
+  }
   await ready();
   const { faceLandmark68TinyNet, faceRecognitionNet, tinyFaceDetector } =
     faceApi.nets;

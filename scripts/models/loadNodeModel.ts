@@ -1,4 +1,4 @@
-import type { ModelLoader } from '@/platform/models';
+import type { InferenceModel, ModelLoader } from '@/platform/models';
 
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -41,8 +41,13 @@ async function startLiteRt(): Promise<void> {
   }
 }
 
-/** Loads the `.tflite` files that the app ships, for scripts and tests. */
-export const loadNodeModel: ModelLoader = async (name) => {
+export async function compileNodeModel(
+  bytes: Uint8Array,
+): Promise<InferenceModel> {
   await (getGlobalLiteRtPromise() ?? startLiteRt());
-  return compileLiteRtModel(new Uint8Array(readFileSync(getModelPath(name))));
-};
+  return compileLiteRtModel(new Uint8Array(bytes));
+}
+
+/** Loads the `.tflite` files that the app ships, for scripts and tests. */
+export const loadNodeModel: ModelLoader = async (name) =>
+  compileNodeModel(readFileSync(getModelPath(name)));

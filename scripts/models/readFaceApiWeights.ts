@@ -1,5 +1,3 @@
-import type { GraphTensor } from './serializeTflite';
-
 import { readFileSync } from 'node:fs';
 
 import { getFaceApiPath } from './modelPaths';
@@ -10,33 +8,23 @@ interface ManifestEntry {
   shape: number[];
 }
 
-export interface Weight extends GraphTensor {
-  data: Float32Array | Int8Array;
+export interface Weight {
+  data: Float32Array;
+  shape: number[];
 }
 
-const UINT8_TO_INT8_OFFSET = -128;
-
+/** An entry with `quantization` is stored as uint8, and any other as float32. */
 function decodeWeight(
   bytes: Buffer,
   { quantization, shape }: ManifestEntry,
 ): Weight {
   const length = shape.reduce((product, size) => product * size, 1);
-  if (quantization === undefined) {
-    return {
-      data: new Float32Array(length).map((_, index) =>
-        bytes.readFloatLE(index * 4),
-      ),
-      shape,
-    };
-  }
-  const { min, scale } = quantization;
-  return {
-    data: new Int8Array(length).map(
-      (_, index) => bytes[index] + UINT8_TO_INT8_OFFSET,
-    ),
-    quantization: { scale, zeroPoint: UINT8_TO_INT8_OFFSET - min / scale },
-    shape,
-  };
+  const data = new Float32Array(length).map((_, index) =>
+    quantization
+      ? quantization.min + quantization.scale * bytes[index]
+      : bytes.readFloatLE(index * 4),
+  );
+  return { data, shape };
 }
 
 /** Returns the tensors of face-api's recognition model by name. */
@@ -52,7 +40,9 @@ export function readFaceApiWeights(): Record<string, Weight> {
   for (const entry of group.weights) {
     const weight = decodeWeight(bytes.subarray(byteOffset), entry);
     weights[entry.name] = weight;
-    byteOffset += weight.data.byteLength;
+    byteOffset += entry.quantization
+      ? weight.data.length
+      : weight.data.byteLength;
   }
   return weights;
 }

@@ -16,8 +16,8 @@ const ABSENT_FIELD: Field = { offset: 0 };
 export interface GraphTensor {
   /** Present for constants only. */
   data?: Float32Array | Int8Array | Int32Array;
-  /** An int8 element stands for `scale × (element − zeroPoint)`. */
-  quantization?: { scale: number; zeroPoint: number };
+  /** An int8 element stands for itself times the scale of its index on the first axis. */
+  channelScales?: number[];
   shape: number[];
 }
 
@@ -71,16 +71,16 @@ function writeBuffer(builder: Builder, data: GraphTensor['data']): number {
 
 function writeQuantization(
   builder: Builder,
-  { quantization }: GraphTensor,
+  { channelScales }: GraphTensor,
 ): Field {
-  if (quantization === undefined) {
+  if (channelScales === undefined) {
     return ABSENT_FIELD;
   }
-  builder.startVector(4, 1, 4);
-  builder.addFloat32(quantization.scale);
+  builder.startVector(4, channelScales.length, 4);
+  channelScales.toReversed().forEach((scale) => builder.addFloat32(scale));
   const scales = { offset: builder.endVector() };
-  builder.startVector(8, 1, 8);
-  builder.addInt64(BigInt(Math.round(quantization.zeroPoint)));
+  builder.startVector(8, channelScales.length, 8);
+  channelScales.forEach(() => builder.addInt64(0n));
   const zeroPoints = { offset: builder.endVector() };
   return {
     offset: writeTable(builder, [

@@ -1,5 +1,17 @@
+import { createFaceAnalyzer } from '@/face/faceAnalyzer';
+import { computeMatchScore } from '@/face/matching/score';
+
+import {
+  readSampleFrames,
+  SAMPLE_PORTRAITS,
+} from '../../evaluation/samplePhotos';
+import { convertEmbeddingModel } from '../convertEmbeddingModel';
 import { loadFaceApi } from '../loadFaceApi';
-import { loadNodeModel } from '../loadNodeModel';
+import { compileNodeModel, loadNodeModel } from '../loadNodeModel';
+
+function compileFloatModel() {
+  return compileNodeModel(convertEmbeddingModel('float32'));
+}
 
 function buildImageTensor(size: number): Float32Array {
   return Float32Array.from(
@@ -9,14 +21,14 @@ function buildImageTensor(size: number): Float32Array {
 }
 
 describe('built models', () => {
-  it("computes embeddings within 1e-4 of face-api's", async () => {
+  it("converts the embedding model to within 1e-4 of face-api's output", async () => {
     const input = buildImageTensor(150);
     const faceApi = await loadFaceApi();
     const referenceOutput = await faceApi.nets.faceRecognitionNet.forward(
       faceApi.tf.tensor3d(input, [150, 150, 3]),
     );
     const expected = await referenceOutput.data();
-    const model = await loadNodeModel('face_embedding');
+    const model = await compileFloatModel();
 
     const [actual] = await model.run(input);
 
@@ -24,6 +36,23 @@ describe('built models', () => {
       Math.abs(value - actual[index]),
     );
     expect(Math.max(...errors)).toBeLessThan(1e-4);
+  });
+
+  it('scores a face from the shipped int8 model above 0.99 against the float32 model', async () => {
+    const analyzer = await createFaceAnalyzer(loadNodeModel);
+    const floatAnalyzer = await createFaceAnalyzer((name) =>
+      name === 'face_embedding' ? compileFloatModel() : loadNodeModel(name),
+    );
+
+    for (const frame of readSampleFrames(SAMPLE_PORTRAITS)) {
+      const { face } = await analyzer.analyzeFrame(frame);
+      const matchScore = computeMatchScore(
+        await analyzer.computeEmbedding(face),
+        await floatAnalyzer.computeEmbedding(face),
+      );
+
+      expect(matchScore).toBeGreaterThan(0.99);
+    }
   });
 
   it.each([
