@@ -55,7 +55,16 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
     files: ['{dev,src}/**/*.{ts,tsx}'],
   },
-  { files: ['src/**/*.{ts,tsx}'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      'no-console': 'error',
+    },
+  },
   hermesConfig,
   layerConfigs,
   {

@@ -1,6 +1,9 @@
 import type { Scene } from '../simulation/scene';
 
-import { POSE_PROMPTS, TURN_PROMPTS } from '@/components/camera/facePrompts';
+import {
+  POSE_PROMPTS,
+  TURN_PROMPTS,
+} from '@/components/organisms/camera/facePrompts';
 
 import { DEFAULT_SCENE } from '../simulation/scene';
 

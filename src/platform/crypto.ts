@@ -1,5 +1,5 @@
 /** A key handle that only the `CryptoProvider` that created it can use. */
-export type CryptoKeyHandle = object;
+type CryptoKeyHandle = object;
 
 interface AesGcmParams {
   additionalData: Uint8Array;

@@ -1,6 +1,6 @@
 import type { Clip } from '@test/face/scenes';
 
-import { TURN_PROMPTS } from '@/components/camera/facePrompts';
+import { TURN_PROMPTS } from '@/components/organisms/camera/facePrompts';
 
 import { holdScene } from '@test/face/scenes';
 import { ALICE, startRecognition } from '@test/face/startRecognition';

@@ -5,8 +5,8 @@ import { useAdminEntry } from '@/hooks/access/useAdminEntry';
 import { listEntryRoutes } from '@/navigation/adminStack';
 import { IdleRedirect } from '@/navigation/IdleRedirect';
 
-import { AdminPinPad } from '@/components/access/AdminPinPad';
 import { LinkButton } from '@/components/atoms';
+import { AdminPinPad } from '@/components/organisms/access/AdminPinPad';
 import { ScreenLayout } from '@/components/templates';
 
 import { MINUTE_MS } from '@/domain/time/units';

@@ -4,9 +4,9 @@ import { useState } from 'react';
 
 import { useChangeAdminPin } from '@/hooks/access/useAdminCredentials';
 
-import { AdminPinPad } from '@/components/access/AdminPinPad';
-import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
 import { showSuccessBanner } from '@/components/organisms';
+import { AdminPinPad } from '@/components/organisms/access/AdminPinPad';
+import { NewAdminPinPad } from '@/components/organisms/access/NewAdminPinPad';
 import { ScreenLayout } from '@/components/templates';
 
 export function AdminPinChangeScreen({

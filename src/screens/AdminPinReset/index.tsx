@@ -5,10 +5,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useResetAdminPin } from '@/hooks/access/useAdminCredentials';
 import { createStackReset, listEntryRoutes } from '@/navigation/adminStack';
 
-import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
 import { Button, LinkButton } from '@/components/atoms';
 import { StateMessage } from '@/components/molecules';
 import { showSuccessBanner } from '@/components/organisms';
+import { NewAdminPinPad } from '@/components/organisms/access/NewAdminPinPad';
 import { ScreenLayout } from '@/components/templates';
 
 import { describeError } from '@/utils/errors';

@@ -2,8 +2,8 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { useState } from 'react';
 
-import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
 import { showSuccessBanner } from '@/components/organisms';
+import { NewAdminPinPad } from '@/components/organisms/access/NewAdminPinPad';
 import { ScreenLayout } from '@/components/templates';
 
 import { ImportFlow } from './ImportFlow';

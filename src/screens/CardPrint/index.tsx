@@ -7,9 +7,9 @@ import { useCardExport } from '@/hooks/employees/useCardExport';
 import { useEmployees } from '@/hooks/employees/useEmployees';
 
 import { Button } from '@/components/atoms';
-import { CardCaptureHost } from '@/components/cards/CardCaptureHost';
 import { StateMessage } from '@/components/molecules';
 import { ExportSheet, QueryContent } from '@/components/organisms';
+import { CardCaptureHost } from '@/components/organisms/cards/CardCaptureHost';
 import { ScreenLayout } from '@/components/templates';
 
 import { listPrintBatches } from '@/domain/employees/cards';

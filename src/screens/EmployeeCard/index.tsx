@@ -4,9 +4,9 @@ import { useCardExport } from '@/hooks/employees/useCardExport';
 import { useEmployee } from '@/hooks/employees/useEmployees';
 
 import { Button } from '@/components/atoms';
-import { CardCaptureHost } from '@/components/cards/CardCaptureHost';
 import { ButtonRow } from '@/components/molecules';
 import { ExportSheet, QueryContent } from '@/components/organisms';
+import { CardCaptureHost } from '@/components/organisms/cards/CardCaptureHost';
 import { ScreenLayout } from '@/components/templates';
 
 import { CardPreview } from './CardPreview';

@@ -1,4 +1,4 @@
-import type { Figure } from '@/components/reports/FigureList';
+import type { Figure } from '@/components/organisms/reports/FigureList';
 import type { EmployeeReport } from '@/domain/reports/computeEmployeeReport';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -10,17 +10,17 @@ import { useEmployeeReport } from '@/hooks/reports/useReportQueries';
 import { Card } from '@/components/atoms';
 import { StateMessage, StatRow } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
-import { ExportButtons } from '@/components/reports/ExportButtons';
+import { ExportButtons } from '@/components/organisms/reports/ExportButtons';
 import {
   listHourStats,
   listOvertimeFigures,
-} from '@/components/reports/figureLabels';
-import { FigureList } from '@/components/reports/FigureList';
-import { FixDaysCard } from '@/components/reports/FixDaysCard';
-import { HoursChart } from '@/components/reports/HoursChart';
-import { ReportDayList } from '@/components/reports/ReportDayList';
-import { ReportPeriodStepper } from '@/components/reports/ReportPeriodStepper';
-import { ReportSkeleton } from '@/components/reports/ReportSkeleton';
+} from '@/components/organisms/reports/figureLabels';
+import { FigureList } from '@/components/organisms/reports/FigureList';
+import { FixDaysCard } from '@/components/organisms/reports/FixDaysCard';
+import { HoursChart } from '@/components/organisms/reports/HoursChart';
+import { ReportDayList } from '@/components/organisms/reports/ReportDayList';
+import { ReportPeriodStepper } from '@/components/organisms/reports/ReportPeriodStepper';
+import { ReportSkeleton } from '@/components/organisms/reports/ReportSkeleton';
 import { ScreenLayout } from '@/components/templates';
 
 import { DAY_FLAGS } from '@/domain/attendance/punchLog';

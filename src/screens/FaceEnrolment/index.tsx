@@ -2,8 +2,8 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { useEmployee } from '@/hooks/employees/useEmployees';
 
-import { EmployeeEnrolment } from '@/components/camera/EmployeeEnrolment';
 import { QueryContent } from '@/components/organisms';
+import { EmployeeEnrolment } from '@/components/organisms/camera/EmployeeEnrolment';
 import { ScreenLayout } from '@/components/templates';
 
 export function FaceEnrolmentScreen({

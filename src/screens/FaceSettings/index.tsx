@@ -3,7 +3,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useSettings } from '@/context/settings';
 import { useUpdateSettings } from '@/hooks/settings/useSettingsMutations';
 
-import { SettingsFormLayout } from '@/components/settings/SettingsFormLayout';
+import { SettingsFormLayout } from '@/components/templates';
 
 import { FaceKeySection } from './FaceKeySection';
 import { LivenessSection } from './LivenessSection';

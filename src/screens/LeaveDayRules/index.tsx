@@ -1,12 +1,11 @@
-import type { RuleFormProps } from '@/components/payRules/RuleFormScreen';
+import type { RuleFormProps } from '@/components/templates';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { FormTextField } from '@/components/molecules';
-import { ExampleCard } from '@/components/payRules/ExampleCard';
-import { RuleFormLayout } from '@/components/payRules/RuleFormLayout';
-import { RuleFormScreen } from '@/components/payRules/RuleFormScreen';
+import { ExampleCard } from '@/components/organisms/payRules/ExampleCard';
+import { RuleFormLayout, RuleFormScreen } from '@/components/templates';
 
 import { buildLeaveDayExample } from '@/domain/payRules/examples';
 import {

@@ -6,8 +6,8 @@ import { useChangeMode } from '@/hooks/settings/useSettingsMutations';
 
 import { ListSkeleton, Notice, Section } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
-import { ModeChoices } from '@/components/settings/ModeChoices';
-import { SettingsFormLayout } from '@/components/settings/SettingsFormLayout';
+import { ModeChoices } from '@/components/organisms/settings/ModeChoices';
+import { SettingsFormLayout } from '@/components/templates';
 
 import { OwnerPicker } from './OwnerPicker';
 

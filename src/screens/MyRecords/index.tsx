@@ -13,10 +13,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Button } from '@/components/atoms';
 import { ButtonRow, StateMessage } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
-import { ReportDayList } from '@/components/reports/ReportDayList';
-import { ReportExportSheet } from '@/components/reports/ReportExportSheet';
-import { ReportPeriodStepper } from '@/components/reports/ReportPeriodStepper';
-import { ReportSkeleton } from '@/components/reports/ReportSkeleton';
+import { ReportDayList } from '@/components/organisms/reports/ReportDayList';
+import { ReportExportSheet } from '@/components/organisms/reports/ReportExportSheet';
+import { ReportPeriodStepper } from '@/components/organisms/reports/ReportPeriodStepper';
+import { ReportSkeleton } from '@/components/organisms/reports/ReportSkeleton';
 import { ScreenLayout } from '@/components/templates';
 
 import { getMonthPeriod } from '@/domain/reports/periods';

@@ -1,14 +1,13 @@
-import type { RuleFormProps } from '@/components/payRules/RuleFormScreen';
+import type { RuleFormProps } from '@/components/templates';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Typography } from '@/components/atoms';
 import { ListCard } from '@/components/molecules';
-import { ExampleCard } from '@/components/payRules/ExampleCard';
-import { FormSelectRow } from '@/components/payRules/FormSelectRow';
-import { RuleFormLayout } from '@/components/payRules/RuleFormLayout';
-import { RuleFormScreen } from '@/components/payRules/RuleFormScreen';
+import { ExampleCard } from '@/components/organisms/payRules/ExampleCard';
+import { FormSelectRow } from '@/components/organisms/payRules/FormSelectRow';
+import { RuleFormLayout, RuleFormScreen } from '@/components/templates';
 
 import { buildOvertimeExample } from '@/domain/payRules/examples';
 import { RULE_LABELS, WEEKDAY_LABELS } from '@/domain/payRules/labels';

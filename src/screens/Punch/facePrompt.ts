@@ -1,4 +1,4 @@
-import type { Prompt } from '@/components/camera/PromptPill';
+import type { Prompt } from '@/components/organisms/camera/PromptPill';
 import type { PunchType } from '@/domain/attendance/types';
 import type { RecognitionState } from '@/face/recognition/recognitionSession';
 import type { PunchFlowState, TapFailure } from '@/store/punchFlow/types';
@@ -15,7 +15,7 @@ import {
   LOADING_PROMPT,
   SAVING_PROMPT,
   TURN_PROMPTS,
-} from '@/components/camera/facePrompts';
+} from '@/components/organisms/camera/facePrompts';
 
 import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
 import { getGreetingName } from '@/domain/punch/labels';

@@ -11,8 +11,8 @@ import { usePunchController } from '@/hooks/punch/usePunchController';
 import {
   CameraProblemMessage,
   hasCameraProblem,
-} from '@/components/camera/CameraProblemMessage';
-import { CameraSurface } from '@/components/camera/CameraSurface';
+} from '@/components/organisms/camera/CameraProblemMessage';
+import { CameraSurface } from '@/components/templates';
 
 import { FacePreview } from './FacePreview';
 import { NoEmployeesMessage } from './NoEmployeesMessage';

@@ -1,4 +1,4 @@
-import type { Prompt } from '@/components/camera/PromptPill';
+import type { Prompt } from '@/components/organisms/camera/PromptPill';
 import type { Employee } from '@/domain/employees/types';
 import type { ScreenProps } from '@/navigation/types';
 import type { CameraPosition } from '@/platform/camera';
@@ -22,16 +22,15 @@ import {
 } from '@/store/punchFlow/timeouts';
 
 import { Avatar, Button, IconButton } from '@/components/atoms';
-import { CameraLayout } from '@/components/camera/CameraLayout';
+import { ListRow, ScreenHeader } from '@/components/molecules';
 import {
   CameraProblemMessage,
   hasCameraProblem,
-} from '@/components/camera/CameraProblemMessage';
-import { CameraSheet } from '@/components/camera/CameraSheet';
-import { CameraSurface } from '@/components/camera/CameraSurface';
-import { PromptPill } from '@/components/camera/PromptPill';
-import { ListRow, ScreenHeader } from '@/components/molecules';
-import { PunchButtons } from '@/components/punch/PunchButtons';
+} from '@/components/organisms/camera/CameraProblemMessage';
+import { CameraSheet } from '@/components/organisms/camera/CameraSheet';
+import { PromptPill } from '@/components/organisms/camera/PromptPill';
+import { PunchButtons } from '@/components/organisms/punch/PunchButtons';
+import { CameraLayout, CameraSurface } from '@/components/templates';
 
 import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
 import { describeEmployee } from '@/domain/employees/labels';

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useServices } from '@/context/services';
 import { useSaveRecoveryCode } from '@/hooks/access/useAdminCredentials';
 
-import { RecoveryCodeLayout } from '@/components/access/RecoveryCodeLayout';
 import { showSuccessBanner } from '@/components/organisms';
+import { RecoveryCodeLayout } from '@/components/templates';
 
 import { generateRecoveryCode } from '@/services/access/adminCredentials';
 

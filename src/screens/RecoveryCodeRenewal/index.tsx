@@ -1,6 +1,6 @@
 import type { ScreenProps } from '@/navigation/types';
 
-import { AdminPinPad } from '@/components/access/AdminPinPad';
+import { AdminPinPad } from '@/components/organisms/access/AdminPinPad';
 import { ScreenLayout } from '@/components/templates';
 
 /** A recovery code can replace the PIN, so an unattended session must not be enough to get one. */

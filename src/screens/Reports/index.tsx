@@ -7,9 +7,9 @@ import { useReportOverview } from '@/hooks/reports/useReportQueries';
 import { Column, ProgressTrack, Row } from '@/components/atoms';
 import { FilterChip } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
-import { ExportButtons } from '@/components/reports/ExportButtons';
-import { ReportPeriodStepper } from '@/components/reports/ReportPeriodStepper';
-import { ReportSkeleton } from '@/components/reports/ReportSkeleton';
+import { ExportButtons } from '@/components/organisms/reports/ExportButtons';
+import { ReportPeriodStepper } from '@/components/organisms/reports/ReportPeriodStepper';
+import { ReportSkeleton } from '@/components/organisms/reports/ReportSkeleton';
 import { ScreenLayout } from '@/components/templates';
 
 import { getMonthPeriod, PERIOD_KIND_LABELS } from '@/domain/reports/periods';

@@ -1,4 +1,4 @@
-import type { RuleFormProps } from '@/components/payRules/RuleFormScreen';
+import type { RuleFormProps } from '@/components/templates';
 import type { RoundingFields } from '@/domain/payRules/roundingForm';
 import type { RuleChange } from '@/domain/payRules/versions';
 
@@ -7,10 +7,9 @@ import Scale from 'lucide-react-native/icons/scale';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ListCard, Notice, Section } from '@/components/molecules';
-import { ExampleCard } from '@/components/payRules/ExampleCard';
-import { FormSelectRow } from '@/components/payRules/FormSelectRow';
-import { RuleFormLayout } from '@/components/payRules/RuleFormLayout';
-import { RuleFormScreen } from '@/components/payRules/RuleFormScreen';
+import { ExampleCard } from '@/components/organisms/payRules/ExampleCard';
+import { FormSelectRow } from '@/components/organisms/payRules/FormSelectRow';
+import { RuleFormLayout, RuleFormScreen } from '@/components/templates';
 
 import {
   ROUNDING_DIRECTIONS,

@@ -7,9 +7,9 @@ import { useState } from 'react';
 import { useEmployees } from '@/hooks/employees/useEmployees';
 
 import { Button } from '@/components/atoms';
-import { EmployeeEnrolment } from '@/components/camera/EmployeeEnrolment';
 import { ButtonRow } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
+import { EmployeeEnrolment } from '@/components/organisms/camera/EmployeeEnrolment';
 import { ScreenLayout } from '@/components/templates';
 
 import { TeamProgress } from './TeamProgress';

@@ -6,7 +6,7 @@ import { useSettings } from '@/context/settings';
 import { useUpdateSettings } from '@/hooks/settings/useSettingsMutations';
 
 import { ErrorNotice } from '@/components/molecules';
-import { ChoiceGroup } from '@/components/settings/ChoiceGroup';
+import { ChoiceGroup } from '@/components/organisms/settings/ChoiceGroup';
 import { ScreenLayout } from '@/components/templates';
 
 import { THEME_LABELS } from '@/domain/settings/labels';

@@ -5,13 +5,13 @@ import Users from 'lucide-react-native/icons/users';
 
 import { useDashboard } from '@/hooks/attendance/useDashboard';
 
-import { TODAY_GROUPS } from '@/components/attendance/appearance';
 import {
   Section,
   SegmentedControl,
   StateMessage,
 } from '@/components/molecules';
 import { CardList, QueryContent } from '@/components/organisms';
+import { TODAY_GROUPS } from '@/components/organisms/attendance/appearance';
 import { ScreenLayout } from '@/components/templates';
 
 import { formatCount } from '@/utils/text';

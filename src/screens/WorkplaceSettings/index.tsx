@@ -5,7 +5,7 @@ import { useSettings } from '@/context/settings';
 import { useUpdateSettings } from '@/hooks/settings/useSettingsMutations';
 
 import { FormTextField } from '@/components/molecules';
-import { SettingsFormLayout } from '@/components/settings/SettingsFormLayout';
+import { SettingsFormLayout } from '@/components/templates';
 
 import { workplaceSchema } from '@/domain/settings/schemas';
 

@@ -1,6 +1,6 @@
 import type { Device, TestFile } from '../support/device';
 
-export const PASSPHRASE = 'harbour tide lamp';
+const PASSPHRASE = 'harbour tide lamp';
 
 export async function openBackupScreen(device: Device) {
   await device.openAdmin();

@@ -1,4 +1,4 @@
-import type { TonedIcon } from '@/components/attendance/appearance';
+import type { TonedIcon } from '@/components/organisms/attendance/appearance';
 import type { DayFlag } from '@/domain/attendance/types';
 import type { Employee } from '@/domain/employees/types';
 import type { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -15,7 +15,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { FLAG_ICONS } from '@/components/attendance/appearance';
+import { FLAG_ICONS } from '@/components/organisms/attendance/appearance';
 
 import { formatDate } from '@/domain/time/format';
 import { formatCount } from '@/utils/text';

@@ -16,8 +16,8 @@ import {
   SkeletonBlock,
   Typography,
 } from '@/components/atoms';
-import { TODAY_GROUPS } from '@/components/attendance/appearance';
 import { StatRow } from '@/components/molecules';
+import { TODAY_GROUPS } from '@/components/organisms/attendance/appearance';
 
 import { RADII } from '@/assets/theme';
 import { formatDate } from '@/domain/time/format';

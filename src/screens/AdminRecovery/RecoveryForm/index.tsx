@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useVerifyRecoveryCode } from '@/hooks/access/useAdminCredentials';
 import { useLockCountdown } from '@/hooks/access/useLockCountdown';
 
-import { ScreenIntro } from '@/components/access/ScreenIntro';
 import {
   Button,
   Column,
@@ -14,6 +13,7 @@ import {
   Typography,
 } from '@/components/atoms';
 import { ErrorNotice, FormTextField } from '@/components/molecules';
+import { ScreenIntro } from '@/components/organisms/access/ScreenIntro';
 
 import { recoveryFormSchema } from '@/domain/access/recoveryCode';
 import { formatCountdown } from '@/domain/time/format';

@@ -9,12 +9,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useOverrideBreak } from '@/hooks/attendance/useDayCorrections';
 
 import { Button, LinkButton } from '@/components/atoms';
-import { EmployeeHeading } from '@/components/attendance/EmployeeHeading';
-import { ReasonDialog } from '@/components/attendance/ReasonDialog';
-import { ReasonField } from '@/components/attendance/ReasonField';
-import { ResultCard } from '@/components/attendance/ResultCard';
 import { ErrorNotice, FormTextField } from '@/components/molecules';
 import { UnsavedChangesGuard } from '@/components/organisms';
+import { EmployeeHeading } from '@/components/organisms/attendance/EmployeeHeading';
+import { ReasonDialog } from '@/components/organisms/attendance/ReasonDialog';
+import { ReasonField } from '@/components/organisms/attendance/ReasonField';
+import { ResultCard } from '@/components/organisms/attendance/ResultCard';
 import { ScreenLayout } from '@/components/templates';
 
 import {

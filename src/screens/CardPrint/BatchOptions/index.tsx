@@ -4,7 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 
 import { Section } from '@/components/molecules';
-import { ChoiceGroup } from '@/components/settings/ChoiceGroup';
+import { ChoiceGroup } from '@/components/organisms/settings/ChoiceGroup';
 
 import { formatCount } from '@/utils/text';
 

@@ -3,7 +3,7 @@ import type { CardHolder } from '@/domain/employees/cards';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, SkeletonBlock, Typography } from '@/components/atoms';
-import { QrCard } from '@/components/cards/QrCard';
+import { QrCard } from '@/components/organisms/cards/QrCard';
 
 import { CARD_SIZE_PX } from '@/domain/employees/cards';
 

@@ -6,7 +6,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 
 import { Typography } from '@/components/atoms';
 import { Section } from '@/components/molecules';
-import { ChoiceGroup } from '@/components/settings/ChoiceGroup';
+import { ChoiceGroup } from '@/components/organisms/settings/ChoiceGroup';
 
 import { LIVENESS_LABELS } from '@/domain/settings/labels';
 

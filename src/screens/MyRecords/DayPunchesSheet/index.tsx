@@ -1,9 +1,9 @@
 import type { Punch, WorkDay } from '@/domain/attendance/types';
 
 import { IconCircle } from '@/components/atoms';
-import { PUNCH_TYPE_ICONS } from '@/components/attendance/appearance';
 import { ListCard, ListRow, Notice } from '@/components/molecules';
 import { ModalSheet } from '@/components/organisms';
+import { PUNCH_TYPE_ICONS } from '@/components/organisms/attendance/appearance';
 
 import { hasUncheckedFlag } from '@/domain/attendance/dayFlags';
 import {

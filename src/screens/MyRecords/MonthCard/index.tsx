@@ -6,9 +6,9 @@ import { StatRow } from '@/components/molecules';
 import {
   listHourStats,
   listOvertimeFigures,
-} from '@/components/reports/figureLabels';
-import { FigureList } from '@/components/reports/FigureList';
-import { HoursChart } from '@/components/reports/HoursChart';
+} from '@/components/organisms/reports/figureLabels';
+import { FigureList } from '@/components/organisms/reports/FigureList';
+import { HoursChart } from '@/components/organisms/reports/HoursChart';
 
 import { formatNumber } from '@/utils/text';
 

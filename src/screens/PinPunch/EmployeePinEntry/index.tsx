@@ -20,7 +20,7 @@ import {
 } from '@/components/atoms';
 import { StateMessage } from '@/components/molecules';
 import { VerifyPinPad } from '@/components/organisms';
-import { PunchButtons } from '@/components/punch/PunchButtons';
+import { PunchButtons } from '@/components/organisms/punch/PunchButtons';
 
 import { MIN_EMPLOYEE_PIN_LENGTH } from '@/domain/settings/pins';
 import { verifyEmployeePin } from '@/services/punch/verifyEmployeePin';

@@ -6,8 +6,8 @@ import { useEmployees } from '@/hooks/employees/useEmployees';
 import { useShiftStatus } from '@/hooks/punch/useShiftStatus';
 import { useAppSelector } from '@/store';
 
-import { CameraLayout } from '@/components/camera/CameraLayout';
-import { PromptPill } from '@/components/camera/PromptPill';
+import { PromptPill } from '@/components/organisms/camera/PromptPill';
+import { CameraLayout } from '@/components/templates';
 
 import { getFacePrompt, STARTUP_PROMPT } from '../facePrompt';
 

@@ -10,7 +10,7 @@ import { useAppStore } from '@/store';
 import { selectChosenType } from '@/store/punchFlow/selectors';
 
 import { Button, Row, Typography } from '@/components/atoms';
-import { PunchButtons } from '@/components/punch/PunchButtons';
+import { PunchButtons } from '@/components/organisms/punch/PunchButtons';
 
 import { MIN_TOUCH_SIZE } from '@/assets/theme';
 

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaPadding } from '@/hooks/app/useSafeAreaPadding';
 
 import { Column } from '@/components/atoms';
-import { CameraSheet } from '@/components/camera/CameraSheet';
+import { CameraSheet } from '@/components/organisms/camera/CameraSheet';
 
 import { SCREEN_PADDING, THEMES } from '@/assets/theme';
 

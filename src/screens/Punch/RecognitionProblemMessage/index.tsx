@@ -4,9 +4,9 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
-import { FaceKeyMessage } from '@/components/camera/FaceKeyMessage';
-import { ModelFailureMessage } from '@/components/camera/ModelFailureMessage';
 import { StateMessage } from '@/components/molecules';
+import { FaceKeyMessage } from '@/components/organisms/camera/FaceKeyMessage';
+import { ModelFailureMessage } from '@/components/organisms/camera/ModelFailureMessage';
 
 export function RecognitionProblemMessage({
   recognition,

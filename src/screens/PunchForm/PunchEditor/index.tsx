@@ -10,10 +10,10 @@ import { useLocalNow } from '@/hooks/clock/useLocalNow';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Button } from '@/components/atoms';
-import { EmployeeHeading } from '@/components/attendance/EmployeeHeading';
-import { ReasonField } from '@/components/attendance/ReasonField';
 import { ButtonRow, SegmentedControl } from '@/components/molecules';
 import { showSuccessBanner, UnsavedChangesGuard } from '@/components/organisms';
+import { EmployeeHeading } from '@/components/organisms/attendance/EmployeeHeading';
+import { ReasonField } from '@/components/organisms/attendance/ReasonField';
 import { ScreenLayout } from '@/components/templates';
 
 import { punchFormSchema } from '@/domain/attendance/correctionSchemas';

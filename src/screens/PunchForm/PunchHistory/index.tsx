@@ -1,4 +1,4 @@
-import type { HistoryItem } from '@/components/attendance/CorrectionHistory';
+import type { HistoryItem } from '@/components/organisms/attendance/CorrectionHistory';
 import type {
   Punch,
   PunchCorrection,
@@ -7,9 +7,9 @@ import type {
 
 import { usePunchCorrections } from '@/hooks/attendance/usePunchCorrections';
 
-import { CorrectionHistory } from '@/components/attendance/CorrectionHistory';
 import { ListSkeleton } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
+import { CorrectionHistory } from '@/components/organisms/attendance/CorrectionHistory';
 
 import { PUNCH_METHOD_LABELS } from '@/domain/attendance/labels';
 

@@ -8,13 +8,13 @@ import { useController, useWatch } from 'react-hook-form';
 import { usePunchPreview } from '@/hooks/attendance/usePunchCorrections';
 
 import { Typography } from '@/components/atoms';
-import { ResultCard } from '@/components/attendance/ResultCard';
 import {
   ErrorNotice,
   LabelledField,
   Notice,
   SegmentedControl,
 } from '@/components/molecules';
+import { ResultCard } from '@/components/organisms/attendance/ResultCard';
 
 import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';
 import { formatDate } from '@/domain/time/format';

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useVoidPunch } from '@/hooks/attendance/usePunchCorrections';
 
 import { Button } from '@/components/atoms';
-import { ReasonDialog } from '@/components/attendance/ReasonDialog';
+import { ReasonDialog } from '@/components/organisms/attendance/ReasonDialog';
 
 import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
 

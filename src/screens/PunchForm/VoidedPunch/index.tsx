@@ -2,8 +2,8 @@ import type { Punch } from '@/domain/attendance/types';
 
 import Ban from 'lucide-react-native/icons/ban';
 
-import { EmployeeHeading } from '@/components/attendance/EmployeeHeading';
 import { Notice } from '@/components/molecules';
+import { EmployeeHeading } from '@/components/organisms/attendance/EmployeeHeading';
 import { ScreenLayout } from '@/components/templates';
 
 import { describePunch } from '../describePunch';

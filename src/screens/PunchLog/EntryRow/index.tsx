@@ -4,9 +4,9 @@ import type { PunchLogEntry } from '@/services/attendance/loadPunchLogPage';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { IconCircle } from '@/components/atoms';
-import { FLAG_ICONS } from '@/components/attendance/appearance';
-import { PunchRow } from '@/components/attendance/PunchRow';
 import { ListRow } from '@/components/molecules';
+import { FLAG_ICONS } from '@/components/organisms/attendance/appearance';
+import { PunchRow } from '@/components/organisms/attendance/PunchRow';
 
 import {
   DAY_FLAG_LABELS,

@@ -15,10 +15,10 @@ import { CardList } from '@/components/organisms';
 import {
   listHourStats,
   listOvertimeFigures,
-} from '@/components/reports/figureLabels';
-import { FigureList } from '@/components/reports/FigureList';
-import { FixDaysCard } from '@/components/reports/FixDaysCard';
-import { HoursChart } from '@/components/reports/HoursChart';
+} from '@/components/organisms/reports/figureLabels';
+import { FigureList } from '@/components/organisms/reports/FigureList';
+import { FixDaysCard } from '@/components/organisms/reports/FixDaysCard';
+import { HoursChart } from '@/components/organisms/reports/HoursChart';
 
 import { DAY_FLAGS } from '@/domain/attendance/punchLog';
 import { getEmployeeStatus } from '@/domain/employees/labels';

@@ -3,9 +3,9 @@ import type { StepProps } from '../steps';
 import { useIsFocused } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { NewAdminPinPad } from '@/components/access/NewAdminPinPad';
 import { Button } from '@/components/atoms';
 import { StateMessage } from '@/components/molecules';
+import { NewAdminPinPad } from '@/components/organisms/access/NewAdminPinPad';
 import { ScreenLayout } from '@/components/templates';
 import { LaunchScreen } from '@/screens/Launch';
 

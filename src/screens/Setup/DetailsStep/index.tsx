@@ -2,9 +2,9 @@ import type { StepProps } from '../steps';
 
 import { Keyboard } from 'react-native';
 
-import { ScreenIntro } from '@/components/access/ScreenIntro';
 import { Button } from '@/components/atoms';
 import { FormTextField } from '@/components/molecules';
+import { ScreenIntro } from '@/components/organisms/access/ScreenIntro';
 import { ScreenLayout } from '@/components/templates';
 
 import { formatStepTitle } from '../steps';

@@ -4,8 +4,8 @@ import { useIsFocused } from '@react-navigation/native';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 
 import { Button, LinkButton } from '@/components/atoms';
-import { FaceEnrolmentFlow } from '@/components/camera/FaceEnrolmentFlow';
 import { StateMessage } from '@/components/molecules';
+import { FaceEnrolmentFlow } from '@/components/organisms/camera/FaceEnrolmentFlow';
 import { ScreenLayout, ScreenSurface } from '@/components/templates';
 
 import { formatStepTitle } from '../steps';

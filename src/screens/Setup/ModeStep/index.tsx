@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/theme';
 
-import { ScreenIntro } from '@/components/access/ScreenIntro';
 import {
   BrandMark,
   Button,
@@ -14,7 +13,8 @@ import {
   Row,
   Typography,
 } from '@/components/atoms';
-import { ModeChoices } from '@/components/settings/ModeChoices';
+import { ScreenIntro } from '@/components/organisms/access/ScreenIntro';
+import { ModeChoices } from '@/components/organisms/settings/ModeChoices';
 import { ScreenLayout } from '@/components/templates';
 
 export function ModeStep({

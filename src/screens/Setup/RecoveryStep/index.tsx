@@ -1,6 +1,6 @@
 import type { StepProps } from '../steps';
 
-import { RecoveryCodeLayout } from '@/components/access/RecoveryCodeLayout';
+import { RecoveryCodeLayout } from '@/components/templates';
 
 import { formatStepTitle } from '../steps';
 

@@ -6,8 +6,8 @@ import type {
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Avatar } from '@/components/atoms';
-import { TODAY_GROUPS } from '@/components/attendance/appearance';
 import { ListRow } from '@/components/molecules';
+import { TODAY_GROUPS } from '@/components/organisms/attendance/appearance';
 
 import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
 import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';

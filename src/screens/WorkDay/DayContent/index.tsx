@@ -6,8 +6,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { Button } from '@/components/atoms';
-import { CorrectionHistory } from '@/components/attendance/CorrectionHistory';
 import { StateMessage } from '@/components/molecules';
+import { CorrectionHistory } from '@/components/organisms/attendance/CorrectionHistory';
 
 import { FlagCard } from '../FlagCard';
 import { PunchList } from '../PunchList';

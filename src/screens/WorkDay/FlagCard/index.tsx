@@ -12,7 +12,7 @@ import {
   Row,
   Typography,
 } from '@/components/atoms';
-import { FLAG_ICONS } from '@/components/attendance/appearance';
+import { FLAG_ICONS } from '@/components/organisms/attendance/appearance';
 
 import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';
 

@@ -5,8 +5,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { LinkButton } from '@/components/atoms';
-import { PunchRow } from '@/components/attendance/PunchRow';
 import { ListCard, Section } from '@/components/molecules';
+import { PunchRow } from '@/components/organisms/attendance/PunchRow';
 
 import {
   PUNCH_ACTION_LABELS,

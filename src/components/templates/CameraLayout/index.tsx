@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import type { LayoutRectangle } from 'react-native';
-import type { CameraGuide } from '../CameraMask';
+import type { CameraGuide } from '@/components/organisms/camera/CameraMask';
 
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSafeAreaPadding } from '@/hooks/app/useSafeAreaPadding';
 
-import { SCREEN_PADDING } from '@/assets/theme';
+import { CameraMask } from '@/components/organisms/camera/CameraMask';
 
-import { CameraMask } from '../CameraMask';
+import { SCREEN_PADDING } from '@/assets/theme';
 
 interface CameraLayoutProps {
   footer?: ReactNode;

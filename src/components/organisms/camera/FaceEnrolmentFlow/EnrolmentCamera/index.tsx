@@ -8,14 +8,13 @@ import { useIsScreenActive } from '@/hooks/camera/useIsScreenActive';
 import { useEnrolmentSession } from '@/hooks/face/useEnrolmentSession';
 import { useFaceAnalyzer } from '@/hooks/face/useFaceAnalyzer';
 
-import { CameraLayout } from '@/components/camera/CameraLayout';
+import { ScreenHeader } from '@/components/molecules';
 import {
   CameraProblemMessage,
   hasCameraProblem,
-} from '@/components/camera/CameraProblemMessage';
-import { CameraSurface } from '@/components/camera/CameraSurface';
-import { ModelFailureMessage } from '@/components/camera/ModelFailureMessage';
-import { ScreenHeader } from '@/components/molecules';
+} from '@/components/organisms/camera/CameraProblemMessage';
+import { ModelFailureMessage } from '@/components/organisms/camera/ModelFailureMessage';
+import { CameraLayout, CameraSurface } from '@/components/templates';
 
 import { ENROLMENT_VECTOR_COUNT } from '@/face/faceModel';
 

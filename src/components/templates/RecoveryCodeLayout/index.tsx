@@ -11,11 +11,11 @@ import {
   Typography,
 } from '@/components/atoms';
 import { ErrorNotice, ListCard, ListRow } from '@/components/molecules';
-import { ScreenLayout } from '@/components/templates';
+import { ScreenIntro } from '@/components/organisms/access/ScreenIntro';
 
 import { formatRecoveryCode } from '@/domain/access/recoveryCode';
 
-import { ScreenIntro } from '../ScreenIntro';
+import { ScreenLayout } from '../ScreenLayout';
 
 interface RecoveryCodeLayoutProps {
   code: string;

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/atoms';
 import { DisabledReason, ErrorNotice } from '@/components/molecules';
 import { UnsavedChangesGuard } from '@/components/organisms';
-import { ScreenLayout } from '@/components/templates';
+
+import { ScreenLayout } from '../ScreenLayout';
 
 interface SettingsFormLayoutProps {
   children: ReactNode;

@@ -4,7 +4,8 @@ import type { PayRulesHistory } from '@/hooks/payRules/usePayRules';
 import { usePayRules } from '@/hooks/payRules/usePayRules';
 
 import { ErrorState, ListSkeleton } from '@/components/molecules';
-import { ScreenLayout } from '@/components/templates';
+
+import { ScreenLayout } from '../ScreenLayout';
 
 export interface RuleFormProps {
   history: PayRulesHistory;

@@ -13,13 +13,13 @@ import {
   StatusPill,
   Typography,
 } from '@/components/atoms';
-import { CameraSheet } from '@/components/camera/CameraSheet';
+import { CameraSheet } from '@/components/organisms/camera/CameraSheet';
 import {
   HINT_PROMPTS,
   LOADING_PROMPT,
   POSE_PROMPTS,
   SAVING_PROMPT,
-} from '@/components/camera/facePrompts';
+} from '@/components/organisms/camera/facePrompts';
 
 import { RADII } from '@/assets/theme';
 import { ENROLMENT_VECTOR_COUNT } from '@/face/faceModel';

@@ -12,10 +12,10 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { Button, Column, ProgressTrack } from '@/components/atoms';
 import { ErrorNotice } from '@/components/molecules';
 import { showSuccessBanner, UnsavedChangesGuard } from '@/components/organisms';
-import { ScreenLayout } from '@/components/templates';
+import { BackdateDialog } from '@/components/organisms/payRules/BackdateDialog';
+import { EffectiveDateRow } from '@/components/organisms/payRules/EffectiveDateRow';
 
-import { BackdateDialog } from '../BackdateDialog';
-import { EffectiveDateRow } from '../EffectiveDateRow';
+import { ScreenLayout } from '../ScreenLayout';
 
 interface RuleFormLayoutProps extends RuleFormProps {
   children: ReactNode;
