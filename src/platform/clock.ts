@@ -6,6 +6,6 @@ export interface Clock {
   getMonotonicTime(): number;
   /** The wall clock, in epoch milliseconds. */
   getTime(): number;
-  /** The IANA name of the device's current time zone. */
+  /** The device's current time zone: an IANA name, or a fixed offset such as `GMT+05:30`. */
   getTimeZone(): string;
 }

@@ -1,7 +1,12 @@
-import { DateTime, IANAZone } from 'luxon';
+import type { Zone } from 'luxon';
+
+import { DateTime, Info } from 'luxon';
 
 import { formatEpochDay } from './dates';
 import { DAY_MIN, HOUR_MIN, MINUTE_MS } from './units';
+
+/** Android (`GMT+05:30`) and iOS (`GMT+0530`) name a zone without a region like this. `Intl` rejects both. */
+const FIXED_OFFSET_ZONE_PATTERN = /^GMT([+-]\d{2}):?(\d{2})$/;
 
 /** Returns whole minutes since 1970-01-01 00:00 on the local clock. Seconds are dropped. */
 export function getLocalMinute(instant: number, utcOffsetMin: number): number {
@@ -25,9 +30,15 @@ export function parseClockTime(clockTime: string): number {
   return Number(hour) * HOUR_MIN + Number(minute);
 }
 
-/** Returns the UTC offset of the IANA `timeZone` at `instant`. It calls `Intl`: keep it out of loops. */
+export function parseTimeZone(timeZone: string): Zone {
+  return Info.normalizeZone(
+    timeZone.replace(FIXED_OFFSET_ZONE_PATTERN, 'UTC$1:$2'),
+  );
+}
+
+/** Returns the UTC offset of `timeZone` at `instant`. It calls `Intl`: keep it out of loops. */
 export function getUtcOffsetMin(instant: number, timeZone: string): number {
-  return Math.round(IANAZone.create(timeZone).offset(instant));
+  return Math.round(parseTimeZone(timeZone).offset(instant));
 }
 
 /** Returns the instant and the UTC offset at which clocks in `timeZone` show `clockTime` on `date`. */
@@ -36,6 +47,8 @@ export function resolveLocalTime(
   clockTime: string,
   timeZone: string,
 ): { rawTime: number; utcOffsetMin: number } {
-  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone });
+  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, {
+    zone: parseTimeZone(timeZone),
+  });
   return { rawTime: dateTime.toMillis(), utcOffsetMin: dateTime.offset };
 }

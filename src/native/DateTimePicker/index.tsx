@@ -1,7 +1,10 @@
+import type { Zone } from 'luxon';
 import type { DateTimePickerProps } from '@/platform/dateTimePicker';
 
 import { DateTime } from 'luxon';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+
+import { parseTimeZone } from '@/domain/time/localTime';
 
 import { clock } from '../clock';
 import { useStableCallback } from '../useStableCallback';
@@ -12,11 +15,11 @@ const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const LOCALE_WITH_24_HOURS = 'en-GB';
 
 /** Midnight does not exist on every date in every zone, whereas noon does. */
-function parseDate(date: string, zone: string): Date {
+function parseDate(date: string, zone: Zone): Date {
   return DateTime.fromISO(`${date}T12:00`, { zone }).toJSDate();
 }
 
-function parseTime(time: string, zone: string): Date {
+function parseTime(time: string, zone: Zone): Date {
   return DateTime.fromISO(`2001-01-02T${time}`, { zone }).toJSDate();
 }
 
@@ -33,7 +36,8 @@ export function DateTimePicker({
 }: DateTimePickerProps) {
   const isDateMode = mode === 'date';
   // Android shows date limits in the device's zone. In GMT, every time of day exists.
-  const zone = isDateMode ? clock.getTimeZone() : 'GMT';
+  const timeZoneName = isDateMode ? clock.getTimeZone() : 'GMT';
+  const zone = parseTimeZone(timeZoneName);
 
   function parseLimit(limit: string | undefined) {
     return isDateMode && limit ? parseDate(limit, zone) : undefined;
@@ -61,7 +65,7 @@ export function DateTimePicker({
       onCancel={handleCancel}
       onConfirm={handleConfirm}
       themeVariant={colorScheme}
-      timeZoneName={zone}
+      timeZoneName={timeZoneName}
     />
   );
 }

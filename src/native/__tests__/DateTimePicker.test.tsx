@@ -108,6 +108,14 @@ describe.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   },
 );
 
+it('passes a date as noon in a fixed-offset device zone', () => {
+  jest.mocked(getTimeZone).mockReturnValueOnce('GMT+05:30');
+
+  render(createPicker({ value: '2026-03-29' }));
+
+  expect(getSystemProps().value).toEqual(new Date('2026-03-29T12:00+05:30'));
+});
+
 it('reports a cancellation', () => {
   render(createPicker());
 

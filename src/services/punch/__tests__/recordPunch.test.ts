@@ -42,6 +42,20 @@ it('stores the instant, UTC offset, method, score and device mode', async () => 
   ]);
 });
 
+it.each([
+  ['GMT+05:30', 330],
+  ['GMT-0330', -210],
+])(
+  'stores a punch in the fixed-offset zone %s',
+  async (timeZone, utcOffsetMin) => {
+    kiosk.clock.setTimeZone(timeZone);
+
+    await punchAmara('in');
+
+    expect(await listAllPunches(kiosk)).toMatchObject([{ utcOffsetMin }]);
+  },
+);
+
 describe('eligibility', () => {
   it.each([{ active: false }, { deletedAt: 1 }])(
     'refuses an employee with %j',
