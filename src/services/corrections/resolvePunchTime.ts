@@ -11,11 +11,15 @@ import {
   listOccurrences,
   resolveAtOffset,
 } from '@/domain/attendance/punchTime';
+import { parseDate } from '@/domain/time/dates';
 import { getLocalMinute } from '@/domain/time/localTime';
 import { DAY_MS } from '@/domain/time/units';
 import { UserError } from '@/utils/errors';
 
 export type PunchDraft = Omit<PunchFields, 'reason'>;
+
+/** The date picker has no lower limit, and an instant outside `ALL_DATES` makes a backup unimportable. */
+const MIN_PUNCH_YEAR = 1970;
 
 /** Resolves the employee's punch that is nearest to `draft`, if it is near enough to pair with it. */
 async function findNearestPunch(
@@ -74,6 +78,11 @@ export async function resolvePunchTime(
   }
   if (time.rawTime > clock.getTime()) {
     throw new UserError('A punch can’t be in the future.');
+  }
+  if (parseDate(draft.date).year < MIN_PUNCH_YEAR) {
+    throw new UserError(
+      `A punch can’t be before ${MIN_PUNCH_YEAR}. Check the year.`,
+    );
   }
   return { occurrences, time };
 }

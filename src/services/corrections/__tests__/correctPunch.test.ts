@@ -78,6 +78,12 @@ describe('addPunch', () => {
     ).rejects.toThrow('in the future');
   });
 
+  it('refuses a date that a backup could not restore', async () => {
+    await expect(
+      addPunch(kiosk, parseFields('in 1827-01-11 09:00')),
+    ).rejects.toThrow('Check the year');
+  });
+
   it('stores one punch for a double tap', async () => {
     const fields = parseFields('in 2027-01-11 09:00');
 
