@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/data/database';
 import type { CurrentShift } from '@/domain/attendance/currentShift';
-import type { DateRange } from '@/domain/time/dates';
+import type { WorkDay } from '@/domain/attendance/types';
 import type { LocalInstant } from '@/services/clock/localNow';
 
 import { getCurrentShift } from '@/domain/attendance/currentShift';
@@ -11,13 +11,27 @@ import { loadWorkDays } from './loadWorkDays';
 /** A work day that started this many dates ago can still be running. */
 const LOOKBACK_DAY_COUNT = 2;
 
-/** Returns the dates that a shift which is current on `today` can belong to. */
-export function getCurrentShiftRange(today: string): DateRange {
-  return {
-    // After a move to an earlier time zone, a running shift can carry tomorrow's date.
-    endDate: addDays(today, 1),
-    startDate: addDays(today, -LOOKBACK_DAY_COUNT),
-  };
+/** Resolves the work days that can be current at `now`, except those that start later, after a clock change. */
+export async function loadStartedWorkDays(
+  executor: SqlExecutor,
+  employeeIds: string[],
+  now: LocalInstant,
+): Promise<Map<string, WorkDay[]>> {
+  const workDaysByEmployee = await loadWorkDays(executor, {
+    employeeIds,
+    now: now.time,
+    range: {
+      // After a move to an earlier time zone, a running shift can carry tomorrow's date.
+      endDate: addDays(now.date, 1),
+      startDate: addDays(now.date, -LOOKBACK_DAY_COUNT),
+    },
+  });
+  return new Map(
+    Array.from(workDaysByEmployee, ([employeeId, workDays]) => [
+      employeeId,
+      workDays.filter(({ punches }) => punches[0].rawTime <= now.time),
+    ]),
+  );
 }
 
 /** Resolves whether each employee is working, finished or absent at `now`. */
@@ -26,11 +40,11 @@ export async function loadCurrentShifts(
   employeeIds: string[],
   now: LocalInstant,
 ): Promise<Map<string, CurrentShift>> {
-  const workDaysByEmployee = await loadWorkDays(executor, {
+  const workDaysByEmployee = await loadStartedWorkDays(
+    executor,
     employeeIds,
-    now: now.time,
-    range: getCurrentShiftRange(now.date),
-  });
+    now,
+  );
   return new Map(
     Array.from(workDaysByEmployee, ([employeeId, workDays]) => [
       employeeId,

@@ -6,11 +6,9 @@ import type { LocalInstant } from '@/services/clock/localNow';
 import { listBreakOverrides } from '@/data/breakOverrideRepository';
 import { listPayRules } from '@/data/payRulesRepository';
 import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
-import { getCurrentShift } from '@/domain/attendance/currentShift';
 import { LONG_SPAN_MS } from '@/domain/attendance/dayFlags';
 import { createRulesSelector } from '@/domain/attendance/payRules';
-import { getCurrentShiftRange } from '@/services/attendance/loadCurrentShifts';
-import { loadEmployeeWorkDays } from '@/services/attendance/loadWorkDays';
+import { loadCurrentShift } from '@/services/attendance/loadCurrentShifts';
 
 export interface ShiftStatus {
   shift: CurrentShift;
@@ -18,22 +16,6 @@ export interface ShiftStatus {
   suggestedType: PunchType;
   /** Includes a running session, as if it ended now. */
   workedMin: number;
-}
-
-/** Resolves the work days that can be current at `now`, except those that start later, after a clock change. */
-export async function loadStartedWorkDays(
-  executor: SqlExecutor,
-  employeeId: string,
-  now: LocalInstant,
-): Promise<WorkDay[]> {
-  const range = getCurrentShiftRange(now.date);
-  const workDays = await loadEmployeeWorkDays(
-    executor,
-    employeeId,
-    range,
-    now.time,
-  );
-  return workDays.filter(({ punches }) => punches[0].rawTime <= now.time);
 }
 
 async function loadRunningWorkedMin(
@@ -61,8 +43,7 @@ export async function loadShiftStatus(
   employeeId: string,
   now: LocalInstant,
 ): Promise<ShiftStatus> {
-  const workDays = await loadStartedWorkDays(executor, employeeId, now);
-  const shift = getCurrentShift(workDays, now.date);
+  const shift = await loadCurrentShift(executor, employeeId, now);
   if (shift.status !== 'working') {
     const workedMin = shift.status === 'finished' ? shift.day.workedMin : 0;
     return { shift, suggestedType: 'in', workedMin };

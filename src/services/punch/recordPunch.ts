@@ -1,10 +1,6 @@
 import type { SqlExecutor } from '@/data/database';
-import type { Punch } from '@/domain/attendance/types';
-import type {
-  PunchOutcome,
-  PunchRequest,
-  WorkSummary,
-} from '@/domain/punch/types';
+import type { Punch, WorkDay } from '@/domain/attendance/types';
+import type { PunchOutcome, PunchRequest } from '@/domain/punch/types';
 import type { AppServices } from '@/services/appServices';
 import type { LocalInstant } from '@/services/clock/localNow';
 
@@ -16,11 +12,11 @@ import { isDuplicatePunch } from '@/domain/punch/duplicates';
 import { findPunchRefusal } from '@/domain/punch/eligibility';
 import { findWorkSummary } from '@/domain/punch/workSummary';
 import { DAY_MS } from '@/domain/time/units';
+import { loadStartedWorkDays } from '@/services/attendance/loadCurrentShifts';
 import { storePunch, storePunchVoid } from '@/services/attendance/punchWrites';
 import { getLocalNow } from '@/services/clock/localNow';
 
 import { detectClockChange } from './detectClockChange';
-import { loadStartedWorkDays } from './loadShiftStatus';
 
 export type PunchServices = Pick<
   AppServices,
@@ -45,6 +41,19 @@ function findPreviousPunch({
   );
 }
 
+async function loadRecentWorkDays({
+  now,
+  request: { employeeId },
+  transaction,
+}: PunchContext): Promise<WorkDay[]> {
+  const workDaysByEmployee = await loadStartedWorkDays(
+    transaction,
+    [employeeId],
+    now,
+  );
+  return workDaysByEmployee.get(employeeId) ?? [];
+}
+
 /** An employee can void only their own last punch. */
 async function voidReplacedPunch(context: PunchContext): Promise<void> {
   const { now, request, transaction } = context;
@@ -58,36 +67,14 @@ async function voidReplacedPunch(context: PunchContext): Promise<void> {
 }
 
 /** Resolves the open in that `request` would repeat without the employee's confirmation. */
-async function findRepeatedIn({
-  now,
-  request,
-  transaction,
-}: PunchContext): Promise<Punch | null> {
+async function findRepeatedIn(context: PunchContext): Promise<Punch | null> {
+  const { now, request } = context;
   if (request.type === 'out' || request.isRepeatConfirmed) {
     return null;
   }
-  const workDays = await loadStartedWorkDays(
-    transaction,
-    request.employeeId,
-    now,
-  );
+  const workDays = await loadRecentWorkDays(context);
   const openPunches = workDays.flatMap(({ openPunch }) => openPunch ?? []);
   return openPunches.find(({ rawTime }) => rawTime <= now.time) ?? null;
-}
-
-async function loadWorkSummary(
-  { now, transaction }: PunchContext,
-  punch: Punch,
-): Promise<WorkSummary | null> {
-  if (punch.type === 'in') {
-    return null;
-  }
-  const workDays = await loadStartedWorkDays(
-    transaction,
-    punch.employeeId,
-    now,
-  );
-  return findWorkSummary(workDays, punch);
 }
 
 async function applyRequest(
@@ -131,7 +118,10 @@ async function applyRequest(
     type: request.type,
     utcOffsetMin: now.utcOffsetMin,
   });
-  const summary = await loadWorkSummary(context, punch);
+  const summary =
+    punch.type === 'out'
+      ? findWorkSummary(await loadRecentWorkDays(context), punch)
+      : null;
   return { employeeName, punch, status: 'recorded', summary };
 }
 

@@ -41,6 +41,7 @@ describe('the Today board', () => {
   it.each([
     ['no punch', 'absent', [], 0],
     ['yesterday’s missing out', 'absent', ['in 2027-01-11 09:00'], 0],
+    ['a clock-in that is dated tomorrow', 'absent', ['in 2027-01-13 09:00'], 0],
     ['a running night shift', 'working', ['in 2027-01-11 23:00'], 0],
     ['a running shift on leave', 'working', ['in 2027-01-12 09:00'], 1],
     ['an unpaired out', 'finished', ['out 2027-01-12 09:00'], 0],
