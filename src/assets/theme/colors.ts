@@ -44,8 +44,16 @@ const LIGHT_COLORS: typeof DARK_COLORS = {
 };
 
 /** The colours that are readable as text on `background`, on `surface` and on their own tint. */
-export type Tone =
-  'danger' | 'link' | 'mutedText' | 'success' | 'text' | 'warning';
+export const TONES = [
+  'danger',
+  'link',
+  'mutedText',
+  'success',
+  'text',
+  'warning',
+] as const;
+
+export type Tone = (typeof TONES)[number];
 
 export interface Theme {
   colors: typeof DARK_COLORS;
@@ -61,7 +69,7 @@ export const THEMES: Record<'camera' | 'dark' | 'light', Theme> = {
   light: { colors: LIGHT_COLORS, colorScheme: 'light' },
 };
 
-const TINT_ALPHA_HEX = { dark: '29', light: '17' };
+const TINT_ALPHA_HEX = { dark: '29', light: '14' };
 
 /** Returns a translucent fill that keeps text in `tone` at a contrast of 4.5:1. */
 export function getTint(theme: Theme, tone: Tone): string {
