@@ -1,5 +1,5 @@
 import { MutationObserver, QueryClientProvider } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { ServicesContext } from '@/context/services';
@@ -60,14 +60,7 @@ async function startMutation() {
   return completeMutation;
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  resetAppState();
-  clock = createFakeClock();
-  queryClient = createQueryClient(jest.fn());
-  setKeepAwake = jest.fn();
-  store = createAppStore();
-  store.dispatch(unlockAdminSession());
+function renderGuard() {
   render(
     <ServicesContext value={{ clock, setKeepAwake }}>
       <QueryClientProvider client={queryClient}>
@@ -79,6 +72,17 @@ beforeEach(() => {
       </QueryClientProvider>
     </ServicesContext>,
   );
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetAppState();
+  clock = createFakeClock();
+  queryClient = createQueryClient(jest.fn());
+  setKeepAwake = jest.fn();
+  store = createAppStore();
+  store.dispatch(unlockAdminSession());
+  renderGuard();
 });
 
 afterEach(() => {
@@ -98,6 +102,16 @@ describe('an idle session', () => {
     await advanceTime(2 * MINUTE_MS - 1);
 
     expect(isUnlocked()).toBe(true);
+  });
+
+  it('locks after 2 minutes although a mutation of an earlier session is pending', async () => {
+    screen.unmount();
+    await startMutation();
+    renderGuard();
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(isUnlocked()).toBe(false);
   });
 
   it('locks in the background', async () => {
