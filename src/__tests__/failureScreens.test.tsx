@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createKiosk, seedEmployee } from '@test/builders/device';
 import { dumpDatabase } from '@test/faults/statementFailures';
+import { pressButton } from '@test/ui/pressButton';
 
 import { App } from '../App';
 
@@ -13,15 +14,18 @@ describe('a database that fails to open', () => {
     jest
       .spyOn(kiosk, 'openConnection')
       .mockRejectedValueOnce(new Error('file is not a database'));
-    render(<App services={kiosk} />);
   });
 
   it('shows the cause', async () => {
+    render(<App services={kiosk} />);
+
     expect(await screen.findByText(/file is not a database/)).toBeVisible();
   });
 
   it('opens the app when a retry succeeds', async () => {
-    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+    render(<App services={kiosk} />);
+
+    await pressButton('Try again');
 
     expect(await screen.findByText('Add your first employee')).toBeVisible();
   });

@@ -1,15 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onPress` instead of navigating. The latest caller has priority. */
+/**
+ * While `isEnabled` and the enclosing screen is focused, Android's back button
+ * calls `onPress` instead of navigating. The latest caller has priority.
+ */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const isActive = useIsFocused() && isEnabled;
   const handlePress = useEffectEvent(() => {
     onPress();
     return true;
   });
 
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isActive || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +22,5 @@ export function useBackButton(isEnabled: boolean, onPress: () => void): void {
       handlePress,
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

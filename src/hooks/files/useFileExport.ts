@@ -86,6 +86,9 @@ export function useFileExport({
     file: writeMutation.data ?? null,
     isOpen: !writeMutation.isIdle,
     isWriting: writeMutation.isPending,
+    pendingMethod: deliveryMutation.isPending
+      ? deliveryMutation.variables.method
+      : null,
     progress,
     retryExport,
     startExport,

@@ -18,6 +18,8 @@ export interface PayRulesHistory {
 export function usePayRules() {
   const { clock, database } = useServices();
   return useScreenQuery<PayRulesHistory>({
+    // A form reads its initial values once, so it must not get the rules from before an import.
+    gcTime: 0,
     async queryFn() {
       const versions = await listPayRules(database);
       return {

@@ -51,11 +51,6 @@ export function EmployeePinScreen({
     });
   }
 
-  function cancelRemoval() {
-    setIsConfirmingRemoval(false);
-    removeMutation.reset();
-  }
-
   return (
     <ScreenLayout
       headerAction={
@@ -86,7 +81,7 @@ export function EmployeePinScreen({
           isDestructive
           message="They won’t be able to punch by PIN until you set a new one."
           mutation={removeMutation}
-          onCancel={cancelRemoval}
+          onCancel={() => setIsConfirmingRemoval(false)}
           onConfirm={removePin}
           title="Remove this PIN?"
         />

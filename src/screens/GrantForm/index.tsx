@@ -48,11 +48,14 @@ export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
   return (
     <ScreenLayout
       footer={
-        <Button
-          isBusy={saveGrant.isPending || saveGrant.isSuccess}
-          label="Save"
-          onPress={handleSubmit((fields) => saveGrant.mutate(fields))}
-        />
+        <>
+          <ErrorNotice error={saveGrant.error} />
+          <Button
+            isBusy={saveGrant.isPending || saveGrant.isSuccess}
+            label="Save"
+            onPress={handleSubmit((fields) => saveGrant.mutate(fields))}
+          />
+        </>
       }
       title={grant ? 'Correct grant' : 'Add a grant'}
     >
@@ -77,7 +80,6 @@ export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
         mode="date"
         name="expiresOn"
       />
-      <ErrorNotice error={saveGrant.error} />
       {grant && grant.usedDays > 0 && (
         <Notice
           message={`With ${formatCount(grant.usedDays, 'day')} used, this grant can be corrected but not removed.`}

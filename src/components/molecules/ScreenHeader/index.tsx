@@ -5,13 +5,15 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { StyleSheet, View } from 'react-native';
 
+import { useBackButton } from '@/hooks/app/useBackButton';
+
 import { Divider, IconButton, Row, Typography } from '@/components/atoms';
 
 interface ScreenHeaderProps {
   action?: ReactNode;
   backIcon?: LucideIcon;
   hasDivider?: boolean;
-  /** The default leaves the screen. */
+  /** Also handles Android's back button. The default leaves the screen. */
   onBack?: () => void;
   title: string;
 }
@@ -24,14 +26,13 @@ export function ScreenHeader({
   title,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  const goBack = onBack ?? navigation.goBack;
+  useBackButton(onBack !== undefined, goBack);
+
   return (
     <View>
       <Row gap={4} style={styles.header}>
-        <IconButton
-          icon={backIcon}
-          label="Back"
-          onPress={onBack ?? (() => navigation.goBack())}
-        />
+        <IconButton icon={backIcon} label="Back" onPress={goBack} />
         <Typography
           numberOfLines={1}
           role="heading"

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, Typography } from '@/components/atoms';
-import { ButtonRow, ErrorNotice } from '@/components/molecules';
+import { ButtonRow, DoubleTapGuard, ErrorNotice } from '@/components/molecules';
 
 import { ModalSheet } from '../ModalSheet';
 
@@ -12,8 +12,8 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   isDestructive?: boolean;
   message: string;
-  /** The confirmed action. The dialog shows its progress and its error. */
-  mutation?: { error: unknown; isPending: boolean };
+  /** The confirmed action. The dialog shows its progress and its error, and resets it on a cancellation. */
+  mutation?: { error: unknown; isPending: boolean; reset: () => void };
   onCancel: () => void;
   onConfirm: () => unknown;
   title: string;
@@ -31,25 +31,33 @@ export function ConfirmDialog({
   title,
 }: ConfirmDialogProps) {
   const isBusy = mutation?.isPending;
+
+  function cancelAction() {
+    mutation?.reset();
+    onCancel();
+  }
+
   return (
     <ModalSheet
       footer={
-        <ButtonRow>
-          <Button
-            isDisabled={isBusy}
-            label={cancelLabel}
-            onPress={onCancel}
-            variant="secondary"
-          />
-          <Button
-            isBusy={isBusy}
-            label={confirmLabel}
-            onPress={onConfirm}
-            variant={isDestructive ? 'danger' : 'primary'}
-          />
-        </ButtonRow>
+        <DoubleTapGuard>
+          <ButtonRow>
+            <Button
+              isDisabled={isBusy}
+              label={cancelLabel}
+              onPress={cancelAction}
+              variant="secondary"
+            />
+            <Button
+              isBusy={isBusy}
+              label={confirmLabel}
+              onPress={onConfirm}
+              variant={isDestructive ? 'danger' : 'primary'}
+            />
+          </ButtonRow>
+        </DoubleTapGuard>
       }
-      onClose={isBusy ? null : onCancel}
+      onClose={isBusy ? null : cancelAction}
       title={title}
     >
       <Typography tone="mutedText">{message}</Typography>

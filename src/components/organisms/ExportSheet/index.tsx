@@ -68,11 +68,13 @@ export function ExportSheet({ children, fileExport, title }: ExportSheetProps) {
           )}
           <Button
             icon={Share2}
+            isBusy={fileExport.pendingMethod === 'share'}
             label="Share"
             onPress={() => deliverFile(file, 'share')}
           />
           <Button
             icon={Download}
+            isBusy={fileExport.pendingMethod === 'save'}
             label="Save to a file"
             onPress={() => deliverFile(file, 'save')}
             variant="secondary"

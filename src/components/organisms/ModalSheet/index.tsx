@@ -56,7 +56,8 @@ export function ModalSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useWindowDimensions().width > MAX_CONTENT_WIDTH;
-  useBackButton(true, () => onClose?.());
+  const requestClose = () => onClose?.();
+  useBackButton(true, requestClose);
   useLayoutEffect(() => Keyboard.dismiss(), []);
   const sheetStyle = {
     backgroundColor: colors.background,
@@ -78,6 +79,7 @@ export function ModalSheet({
           tabIndex={-1}
         />
         <EntryTransition
+          onAccessibilityEscape={requestClose}
           role="dialog"
           style={[styles.sheet, hasOwnScrolling && styles.tall, sheetStyle]}
         >

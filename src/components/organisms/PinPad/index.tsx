@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, LiveText, Typography } from '@/components/atoms';
-import { Keypad, PinDots } from '@/components/molecules';
+import { Keypad, LockoutMessage, PinDots } from '@/components/molecules';
 
 import { MAX_PIN_LENGTH } from '@/domain/settings/pins';
-import { formatCountdown } from '@/domain/time/format';
-import { describeError } from '@/utils/errors';
+
+import { usePinEntry } from './usePinEntry';
 
 export interface PinPadProps {
   /** Shown above the title. */
@@ -31,25 +30,15 @@ export function PinPad({
   prompt,
   title,
 }: PinPadProps) {
-  const [pin, setPin] = useState('');
-  const [isBusy, setIsBusy] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const {
+    appendDigit,
+    deleteDigit,
+    digitCount,
+    errorMessage,
+    isBusy,
+    submitPin,
+  } = usePinEntry(onSubmit);
   const isLocked = lockSecondCount > 0;
-
-  async function submitPin(enteredPin: string) {
-    setIsBusy(true);
-    setErrorMessage(await onSubmit(enteredPin).catch(describeError));
-    setPin('');
-    setIsBusy(false);
-  }
-
-  function appendDigit(digit: string) {
-    const nextPin = pin + digit;
-    setPin(nextPin);
-    if (nextPin.length === MAX_PIN_LENGTH) {
-      void submitPin(nextPin);
-    }
-  }
 
   return (
     <Column style={styles.pad}>
@@ -58,32 +47,26 @@ export function PinPad({
         <Typography isCentered numberOfLines={2} variant="heading">
           {title}
         </Typography>
-        <PinDots digitCount={pin.length} />
-        {isLocked ? (
-          <Column gap={0} style={styles.message}>
-            <LiveText isCentered tone="danger" variant="bodyStrong">
-              PIN entry is locked
+        <PinDots digitCount={digitCount} />
+        <Column style={styles.message}>
+          {isLocked ? (
+            <LockoutMessage
+              secondCount={lockSecondCount}
+              title="PIN entry is locked"
+            />
+          ) : (
+            <LiveText isCentered tone={errorMessage ? 'danger' : 'mutedText'}>
+              {errorMessage ?? prompt}
             </LiveText>
-            <Typography isCentered isTabular tone="mutedText">
-              Try again in {formatCountdown(lockSecondCount)}
-            </Typography>
-          </Column>
-        ) : (
-          <LiveText
-            isCentered
-            style={styles.message}
-            tone={errorMessage ? 'danger' : 'mutedText'}
-          >
-            {errorMessage ?? prompt}
-          </LiveText>
-        )}
+          )}
+        </Column>
       </Column>
       <Keypad
-        canConfirm={pin.length >= minLength && !isBusy && !isLocked}
+        canConfirm={digitCount >= minLength && !isBusy && !isLocked}
         isBusy={isBusy}
         isDisabled={isLocked}
-        onConfirm={() => void submitPin(pin)}
-        onDelete={() => setPin(pin.slice(0, -1))}
+        onConfirm={() => void submitPin()}
+        onDelete={deleteDigit}
         onDigit={appendDigit}
       />
     </Column>

@@ -1,5 +1,6 @@
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 
+import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -16,20 +17,32 @@ const PortalContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
   throw new Error('PortalContext has no provider, expected a PortalHost above');
 });
 
+/** The iOS back swipe is native, so a view that covers the screen does not block it. */
+function useDisableBackSwipe(isDisabled: boolean): void {
+  const navigation = useNavigation();
+
+  useLayoutEffect(() => {
+    if (!isDisabled) {
+      return undefined;
+    }
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isDisabled, navigation]);
+}
+
 /**
- * Draws portals above `children`. React Native's `Modal` would cover the banners,
+ * Draws portals above the screen in `children`. React Native's `Modal` would cover the banners,
  * and on iOS it stays on screen if it is unmounted while it presents a share sheet or a picker.
  */
 export function PortalHost({ children }: { children: ReactNode }) {
   const [layers, setLayers] = useState<Layers>(new Map());
+  const hasLayers = layers.size > 0;
+  useDisableBackSwipe(hasLayers);
+
   return (
     <PortalContext value={setLayers}>
       {/* A flattened view would be recreated when `aria-hidden` changes. */}
-      <View
-        aria-hidden={layers.size > 0}
-        collapsable={false}
-        style={styles.content}
-      >
+      <View aria-hidden={hasLayers} collapsable={false} style={styles.content}>
         {children}
       </View>
       {Array.from(layers, ([id, content], index) => (
@@ -46,7 +59,10 @@ export function PortalHost({ children }: { children: ReactNode }) {
   );
 }
 
-/** Renders `children` in the nearest `PortalHost`, whose contexts they receive. */
+/**
+ * Renders `children` in the nearest `PortalHost`, whose contexts they receive. Their props
+ * arrive one commit late, so the state of a controlled input must be inside the portal.
+ */
 export function Portal({ children }: { children: ReactNode }) {
   const id = useId();
   const setLayers = useContext(PortalContext);

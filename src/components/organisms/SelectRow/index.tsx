@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 import { Picker } from '@react-native-picker/picker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
@@ -19,13 +21,45 @@ interface SelectRowProps<Value extends string> {
   value: Value;
 }
 
-/** A row that opens the system's picker. The iOS picker is a tall wheel, so it gets a sheet. */
-export function SelectRow<Value extends string>({
+function OptionPicker<Value extends string>({
   onChange,
   options,
+  style,
   title,
   value,
-}: SelectRowProps<Value>) {
+}: SelectRowProps<Value> & { style?: TextStyle }) {
+  const { colors } = useTheme();
+  return (
+    <Picker
+      accessibilityLabel={title}
+      itemStyle={{ color: colors.text, fontFamily: FONT_FAMILIES.medium }}
+      onValueChange={(newValue) => onChange(newValue)}
+      prompt={title}
+      selectedValue={value}
+      style={style}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+}
+
+/** Holds the selection inside the sheet's portal. With a `value` that is one commit late, the wheel would spin back. */
+function Wheel<Value extends string>(props: SelectRowProps<Value>) {
+  const [value, setValue] = useState(props.value);
+
+  function selectValue(newValue: Value) {
+    setValue(newValue);
+    props.onChange(newValue);
+  }
+
+  return <OptionPicker {...props} onChange={selectValue} value={value} />;
+}
+
+/** A row that opens the system's picker. The iOS picker is a tall wheel, so it gets a sheet. */
+export function SelectRow<Value extends string>(props: SelectRowProps<Value>) {
+  const { options, title, value } = props;
   const { colors } = useTheme();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
   const hasWheel = Platform.OS === 'ios';
@@ -39,26 +73,12 @@ export function SelectRow<Value extends string>({
       <ChevronDown color={colors.mutedText} size={18} />
     </Row>
   );
-  const picker = (
-    <Picker
-      accessibilityLabel={title}
-      itemStyle={{ color: colors.text, fontFamily: FONT_FAMILIES.medium }}
-      onValueChange={(newValue) => onChange(newValue)}
-      prompt={title}
-      selectedValue={value}
-      style={!hasWheel && styles.transparentPicker}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value} {...option} />
-      ))}
-    </Picker>
-  );
 
   if (!hasWheel) {
     return (
       <View>
         <ListRow title={title} trailing={selection} />
-        {picker}
+        <OptionPicker {...props} style={styles.transparentPicker} />
       </View>
     );
   }
@@ -76,7 +96,7 @@ export function SelectRow<Value extends string>({
           onClose={closeWheel}
           title={title}
         >
-          {picker}
+          <Wheel {...props} />
         </ModalSheet>
       )}
     </View>

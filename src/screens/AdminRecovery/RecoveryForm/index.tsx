@@ -5,18 +5,15 @@ import { useForm } from 'react-hook-form';
 import { useVerifyRecoveryCode } from '@/hooks/access/useAdminCredentials';
 import { useLockCountdown } from '@/hooks/access/useLockCountdown';
 
+import { Button, IconCircle } from '@/components/atoms';
 import {
-  Button,
-  Column,
-  IconCircle,
-  LiveText,
-  Typography,
-} from '@/components/atoms';
-import { ErrorNotice, FormTextField } from '@/components/molecules';
+  ErrorNotice,
+  FormTextField,
+  LockoutMessage,
+} from '@/components/molecules';
 import { ScreenIntro } from '@/components/organisms/access/ScreenIntro';
 
 import { recoveryFormSchema } from '@/domain/access/recoveryCode';
-import { formatCountdown } from '@/domain/time/format';
 import { formatCount } from '@/utils/text';
 
 export function RecoveryForm({ onAccepted }: { onAccepted: () => void }) {
@@ -64,14 +61,10 @@ export function RecoveryForm({ onAccepted }: { onAccepted: () => void }) {
       />
       <ErrorNotice error={mutation.error} />
       {isLocked && (
-        <Column gap={0} isCentered>
-          <LiveText tone="danger" variant="bodyStrong">
-            Too many wrong codes
-          </LiveText>
-          <Typography isTabular tone="mutedText">
-            Try again in {formatCountdown(lockSecondCount)}
-          </Typography>
-        </Column>
+        <LockoutMessage
+          secondCount={lockSecondCount}
+          title="Too many wrong codes"
+        />
       )}
       <Button
         isBusy={mutation.isPending}

@@ -42,6 +42,7 @@ export function PassphraseStep({
     <ScreenLayout
       footer={
         <>
+          <ErrorNotice error={mutation.error} />
           {mutation.isPending && (
             <ProgressTrack fraction={progress} label="Checking the backup" />
           )}
@@ -72,7 +73,6 @@ export function PassphraseStep({
         name="passphrase"
         onSubmitEditing={() => void submitForm()}
       />
-      <ErrorNotice error={mutation.error} />
     </ScreenLayout>
   );
 }

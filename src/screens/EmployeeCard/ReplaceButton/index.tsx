@@ -9,13 +9,8 @@ export function ReplaceButton({ employeeId }: { employeeId: string }) {
   const replaceMutation = useReplaceQrCard(employeeId);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function closeDialog() {
-    setIsConfirming(false);
-    replaceMutation.reset();
-  }
-
   function finishReplacement() {
-    closeDialog();
+    setIsConfirming(false);
     showSuccessBanner('Card replaced');
   }
 
@@ -32,7 +27,7 @@ export function ReplaceButton({ employeeId }: { employeeId: string }) {
           isDestructive
           message="Every printed or shared copy stops working at once. You’ll get a new card to hand out."
           mutation={replaceMutation}
-          onCancel={closeDialog}
+          onCancel={() => setIsConfirming(false)}
           onConfirm={() =>
             replaceMutation.mutate(undefined, { onSuccess: finishReplacement })
           }

@@ -26,14 +26,12 @@ export function DeleteAction({ overview }: { overview: EmployeeOverview }) {
   const isOwner = useSettings().ownerEmployeeId === employee.id;
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteMutation = useDeleteEmployee(employee.id, () => {
-    navigation.goBack();
+    // The admin session may have ended during the write.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
     showSuccessBanner('Employee deleted');
   });
-
-  function cancelDeletion() {
-    setIsConfirming(false);
-    deleteMutation.reset();
-  }
 
   if (isOwner) {
     return <Notice message={OWNER_RESTRICTION_MESSAGE} />;
@@ -51,7 +49,7 @@ export function DeleteAction({ overview }: { overview: EmployeeOverview }) {
           isDestructive
           message={describeDeletion(overview)}
           mutation={deleteMutation}
-          onCancel={cancelDeletion}
+          onCancel={() => setIsConfirming(false)}
           onConfirm={deleteMutation.mutate}
           title="Delete this employee?"
         >

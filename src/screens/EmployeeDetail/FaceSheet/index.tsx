@@ -7,8 +7,12 @@ import { useState } from 'react';
 import { useRemoveFace } from '@/hooks/employees/useEmployeeMutations';
 
 import { Button, LinkButton, Typography } from '@/components/atoms';
-import { ButtonRow, ErrorNotice, Notice } from '@/components/molecules';
-import { ModalSheet, showSuccessBanner } from '@/components/organisms';
+import { Notice } from '@/components/molecules';
+import {
+  ConfirmDialog,
+  ModalSheet,
+  showSuccessBanner,
+} from '@/components/organisms';
 
 interface FaceSheetProps {
   employee: Employee;
@@ -16,7 +20,6 @@ interface FaceSheetProps {
   onEnrol: () => void;
 }
 
-/** Both steps use one `ModalSheet`, because iOS cannot present a modal while another is dismissing. */
 export function FaceSheet({ employee, onClose, onEnrol }: FaceSheetProps) {
   const removeMutation = useRemoveFace(employee.id);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,24 +30,17 @@ export function FaceSheet({ employee, onClose, onEnrol }: FaceSheetProps) {
   }
 
   return isConfirming ? (
-    <ModalSheet onClose={onClose} title="Remove this face?">
-      <Typography tone="mutedText">
-        {employee.name} won’t be recognised until you enrol them again. Their
-        punches, card and PIN aren’t affected.
-      </Typography>
-      <ErrorNotice error={removeMutation.error} />
-      <ButtonRow>
-        <Button label="Cancel" onPress={onClose} variant="secondary" />
-        <Button
-          isBusy={removeMutation.isPending}
-          label="Remove"
-          onPress={() =>
-            removeMutation.mutate(undefined, { onSuccess: finishRemoval })
-          }
-          variant="danger"
-        />
-      </ButtonRow>
-    </ModalSheet>
+    <ConfirmDialog
+      confirmLabel="Remove"
+      isDestructive
+      message={`${employee.name} won’t be recognised until you enrol them again. Their punches, card and PIN aren’t affected.`}
+      mutation={removeMutation}
+      onCancel={onClose}
+      onConfirm={() =>
+        removeMutation.mutate(undefined, { onSuccess: finishRemoval })
+      }
+      title="Remove this face?"
+    />
   ) : (
     <ModalSheet onClose={onClose} title="Face">
       <Typography tone="mutedText">

@@ -56,11 +56,14 @@ export function EmployeeEditor({
   return (
     <ScreenLayout
       footer={
-        <Button
-          isBusy={saveMutation.isPending}
-          label="Save"
-          onPress={submitForm}
-        />
+        <>
+          {!hasCodeConflict && <ErrorNotice error={saveMutation.error} />}
+          <Button
+            isBusy={saveMutation.isPending}
+            label="Save"
+            onPress={submitForm}
+          />
+        </>
       }
       title={title}
     >
@@ -90,7 +93,6 @@ export function EmployeeEditor({
       {isNew && (
         <Notice message="Next, you can enrol their face, issue a QR card or set a PIN." />
       )}
-      {!hasCodeConflict && <ErrorNotice error={saveMutation.error} />}
       <UnsavedChangesGuard
         isDirty={formState.isDirty}
         isSaved={saveMutation.isSuccess}

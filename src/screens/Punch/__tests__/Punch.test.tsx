@@ -1,6 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
 import { App } from '@/App';
 import { updateSettings } from '@/data/settingsRepository';
@@ -8,6 +7,7 @@ import { createKiosk } from '@test/builders/device';
 import { buildBlink, holdScene } from '@test/face/scenes';
 import { createScriptedCamera } from '@test/punch/scriptedCamera';
 import { seedEnrolledEmployee } from '@test/punch/seedFace';
+import { mockBackButton } from '@test/ui/mockBackButton';
 
 const AMARA = { identity: 'Amara' };
 const READY_PROMPT = 'Show your face in the oval';
@@ -108,17 +108,10 @@ describe.each([
   });
 
   it('consumes the Android back button only on a kiosk', async () => {
-    const listeners = new Set();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest
-      .spyOn(BackHandler, 'addEventListener')
-      .mockImplementation((_name, listener) => {
-        listeners.add(listener);
-        return { remove: () => listeners.delete(listener) };
-      });
+    const pressBackButton = mockBackButton();
 
     await renderReadyApp();
 
-    expect([...listeners].some((listener) => listener())).toBe(expected);
+    expect(await pressBackButton()).toBe(expected);
   });
 });

@@ -20,11 +20,6 @@ export function VoidButton({
   const voidPunch = useVoidPunch(punch.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function closeDialog() {
-    setIsConfirming(false);
-    voidPunch.reset();
-  }
-
   return (
     <>
       <Button
@@ -39,7 +34,7 @@ export function VoidButton({
           isDestructive
           message={`The clock-${punch.type} at ${formatPunchTime(punch)} will stop counting towards hours. It stays in the log, marked as voided.`}
           mutation={voidPunch}
-          onCancel={closeDialog}
+          onCancel={() => setIsConfirming(false)}
           onConfirm={(reason) =>
             voidPunch.mutate(reason, { onSuccess: onVoided })
           }

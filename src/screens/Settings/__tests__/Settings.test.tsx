@@ -5,11 +5,7 @@ import { App } from '@/App';
 import { completeSetup } from '@/services/setup/completeSetup';
 import { ADMIN_PIN, RECOVERY_CODE } from '@dev/seed/credentials';
 import { createFreshDevice } from '@test/builders/device';
-
-async function pressButton(name: RegExp | string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import { pressButton } from '@test/ui/pressButton';
 
 beforeEach(async () => {
   const device = await createFreshDevice();
