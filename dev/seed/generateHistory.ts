@@ -5,13 +5,12 @@ import type { RosterEntry } from './roster';
 import type { EmployeeHistory, PunchSeed } from './types';
 
 import { addDays } from '@/domain/time/dates';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
+import { DAY_HOURS, HOUR_MS, MINUTE_MS } from '@/domain/time/units';
 
-import { hashText } from '../simulation/identityVectors';
+import { hashText } from '../hashText';
 import { applyIncident } from './incidents';
 import { SCHEDULES } from './roster';
 
-const DAY_HOUR_COUNT = 24;
 const FRIDAY = 5;
 const YEAR_DAY_COUNT = 365;
 const ANNUAL_LEAVE_DAYS = 20;
@@ -95,10 +94,10 @@ function generatePunches(
 ): PunchSeed[] {
   return SCHEDULES[schedule].hours.map((hour, index) => {
     const { date, midnightTime, utcOffsetMin } =
-      days[dayIndex + Math.floor(hour / DAY_HOUR_COUNT)];
+      days[dayIndex + Math.floor(hour / DAY_HOURS)];
     const seed = `${date} ${hour} ${code}`;
     const type = index % 2 === 0 ? 'in' : 'out';
-    const scheduledTime = midnightTime + (hour % DAY_HOUR_COUNT) * HOUR_MS;
+    const scheduledTime = midnightTime + (hour % DAY_HOURS) * HOUR_MS;
     const marginMs =
       MIN_MARGIN_MS +
       Math.round(getRandomFraction(seed) * (MAX_MARGIN_MS - MIN_MARGIN_MS));

@@ -6,7 +6,7 @@ import type { EmployeeHistory, EmployeeSeed, WorkplaceSeed } from './types';
 
 import { DAY_MS } from '@/domain/time/units';
 
-import { hashText } from '../simulation/identityVectors';
+import { hashText } from '../hashText';
 import { buildCalendar } from './calendar';
 import { EMPLOYEE_PIN } from './credentials';
 import { generateHistory } from './generateHistory';

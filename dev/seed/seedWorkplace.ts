@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '@/data/database';
 import type { AppServices } from '@/services/appServices';
-import type { SecretHash } from '@/services/crypto/secretHash';
+import type { PinHash } from '@/services/crypto/secretHash';
 import type { IdentifiedEmployee } from './seedHistory';
 import type { WorkplaceSeed } from './types';
 
@@ -12,7 +12,7 @@ import { DEFAULT_PAY_RULES } from '@/domain/attendance/payRules';
 import { DEFAULT_SETTINGS } from '@/domain/settings/defaults';
 import { FACE_MODEL_ID } from '@/face/faceModel';
 import { createAdminCredentials } from '@/services/access/adminCredentials';
-import { hashSecret } from '@/services/crypto/secretHash';
+import { hashPin } from '@/services/crypto/secretHash';
 import { ensureFaceCipher } from '@/services/face/faceKey';
 import { storeFaceTemplate } from '@/services/face/faceTemplates';
 
@@ -30,10 +30,10 @@ async function hashPins(
   { crypto }: SeedServices,
   employees: IdentifiedEmployee[],
 ) {
-  const hashesByPin = new Map<string | undefined, SecretHash>();
+  const hashesByPin = new Map<string | undefined, PinHash>();
   for (const { pin } of employees) {
     if (pin !== undefined && !hashesByPin.has(pin)) {
-      hashesByPin.set(pin, await hashSecret(crypto, pin));
+      hashesByPin.set(pin, await hashPin(crypto, pin));
     }
   }
   return hashesByPin;
@@ -49,15 +49,13 @@ async function seedEmployees(
   for (const [index, employee] of employees.entries()) {
     const createdAt =
       employee.punches?.at(0)?.rawTime ?? services.clock.getTime();
-    const pinHash = hashesByPin.get(employee.pin);
     await insertEmployee(transaction, {
+      ...hashesByPin.get(employee.pin),
       active: employee.active ?? true,
       code: employee.code ?? String(index + 1).padStart(4, '0'),
       createdAt,
       id: employee.id,
       name: employee.name,
-      pinHash: pinHash?.hash ?? null,
-      pinSalt: pinHash?.salt ?? null,
       qrToken: employee.qrToken ?? null,
     });
     if (employee.face !== undefined) {

@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS } from '@/domain/settings/defaults';
 import { ENROLMENT_VECTOR_COUNT } from '@/face/faceModel';
 import { MatchWindow } from '@/face/matching/matchWindow';
 
-import { hashText } from '../../dev/simulation/identityVectors';
+import { hashText } from '../../dev/hashText';
 import {
   countOutcomes,
   enrolPeople,

@@ -1,6 +1,6 @@
 import type { Punch } from '@/domain/attendance/types';
+import type { TimeRange } from '@/domain/time/dates';
 import type { SqlExecutor } from './database';
-import type { TimeRange } from './punchRepository';
 
 /** A punch whose time is a reading of the device clock: not added, edited or voided by hand. */
 const IS_DEVICE_PUNCH =

@@ -3,13 +3,11 @@ import type { Punch } from '@/domain/attendance/types';
 import type { SqlValue } from '@/platform/database';
 import type { SqlExecutor } from './database';
 
-import { getEpochDay } from '@/domain/time/dates';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/units';
+import { getUtcTimeRange } from '@/domain/time/dates';
+import { MAX_UTC_OFFSET_MS } from '@/domain/time/localTime';
+import { MINUTE_MS } from '@/domain/time/units';
 
 export type PunchCursor = Pick<Punch, 'id' | 'rawTime'>;
-
-/** No time zone is further from UTC, in either direction. */
-const UTC_OFFSET_LIMIT_MS = 14 * HOUR_MS;
 
 /** SQLite treats a negative limit as none. */
 const NO_LIMIT = -1;
@@ -23,18 +21,17 @@ export function listLoggedPunches(
   { employeeId, range }: Omit<PunchLogFilter, 'flags'>,
   { cursor, limit = NO_LIMIT }: { cursor?: PunchCursor; limit?: number } = {},
 ): Promise<Punch[]> {
-  const firstLocalTime = getEpochDay(range.startDate) * DAY_MS;
-  const lastLocalTime = (getEpochDay(range.endDate) + 1) * DAY_MS - 1;
+  const { endTime, startTime } = getUtcTimeRange(range);
   // The first condition bounds the index scan; the second one is exact.
   const conditions = [
     'rawTime BETWEEN ? AND ?',
     `rawTime + utcOffsetMin * ${MINUTE_MS} BETWEEN ? AND ?`,
   ];
   const params: SqlValue[] = [
-    firstLocalTime - UTC_OFFSET_LIMIT_MS,
-    cursor?.rawTime ?? lastLocalTime + UTC_OFFSET_LIMIT_MS,
-    firstLocalTime,
-    lastLocalTime,
+    startTime - MAX_UTC_OFFSET_MS,
+    cursor?.rawTime ?? endTime + MAX_UTC_OFFSET_MS,
+    startTime,
+    endTime - 1,
   ];
   if (cursor) {
     conditions.push('(rawTime < ? OR id < ?)');

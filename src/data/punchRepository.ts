@@ -1,13 +1,8 @@
 import type { Punch } from '@/domain/attendance/types';
+import type { TimeRange } from '@/domain/time/dates';
 import type { SqlExecutor } from './database';
 
 import { buildPlaceholders, insertRow, updateRow } from './sql';
-
-/** Epoch milliseconds, from `startTime` up to but excluding `endTime`. */
-export interface TimeRange {
-  endTime: number;
-  startTime: number;
-}
 
 /** Resolves the punches that are not voided, by employee and then by time. */
 export function listPunches(

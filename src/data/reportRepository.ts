@@ -1,20 +1,12 @@
 import type { Punch } from '@/domain/attendance/types';
 import type { DateRange } from '@/domain/time/dates';
 import type { SqlExecutor } from './database';
-import type { TimeRange } from './punchRepository';
 
 import { getPunchDate } from '@/domain/attendance/punchLog';
-import { getEpochDay, isDateInRange } from '@/domain/time/dates';
-import { DAY_MS } from '@/domain/time/units';
+import { getUtcTimeRange, isDateInRange } from '@/domain/time/dates';
+import { MAX_UTC_OFFSET_MS } from '@/domain/time/localTime';
 
 import { buildPlaceholders } from './sql';
-
-function getUtcTimeRange({ endDate, startDate }: DateRange): TimeRange {
-  return {
-    endTime: (getEpochDay(endDate) + 1) * DAY_MS,
-    startTime: getEpochDay(startDate) * DAY_MS,
-  };
-}
 
 /** Resolves the voided punches whose local date is in `range`, by employee and then by time. */
 export async function listVoidedPunches(
@@ -28,8 +20,11 @@ export async function listVoidedPunches(
      WHERE employeeId IN (${buildPlaceholders(employeeIds.length)})
        AND rawTime >= ? AND rawTime < ? AND voidedAt IS NOT NULL
      ORDER BY employeeId, rawTime`,
-    // A day on each side covers every UTC offset.
-    [...employeeIds, startTime - DAY_MS, endTime + DAY_MS],
+    [
+      ...employeeIds,
+      startTime - MAX_UTC_OFFSET_MS,
+      endTime + MAX_UTC_OFFSET_MS,
+    ],
   );
   return punches.filter((punch) => isDateInRange(getPunchDate(punch), range));
 }

@@ -8,6 +8,7 @@ import { copyFileRes, unlink } from 'react-native-fs';
 import faceDetectorAssetId from '@/assets/models/face_detector.tflite';
 import faceEmbeddingAssetId from '@/assets/models/face_embedding.tflite';
 import faceLandmarksAssetId from '@/assets/models/face_landmarks.tflite';
+import { createTaskQueue } from '@/utils/scheduling';
 
 import { createTemporaryDirectory } from './files/temporaryDirectories';
 import { toArrayBuffer } from './toArrayBuffer';
@@ -43,7 +44,8 @@ function createInferenceModel(model: TfliteModel): InferenceModel {
     (product, size) => product * size,
     1,
   );
-  let previousRun: Promise<unknown> = Promise.resolve();
+  // The interpreter has no lock, so runs must not overlap.
+  const enqueueTask = createTaskQueue();
 
   async function runInference(input: Float32Array): Promise<Float32Array[]> {
     // fast-tflite ignores an input of the wrong length and runs on the previous input.
@@ -56,14 +58,7 @@ function createInferenceModel(model: TfliteModel): InferenceModel {
     return reusedBuffers.map((buffer) => new Float32Array(buffer).slice());
   }
 
-  return {
-    run(input) {
-      // The interpreter has no lock, so runs must not overlap.
-      const result = previousRun.then(() => runInference(input));
-      previousRun = result.catch(() => undefined);
-      return result;
-    },
-  };
+  return { run: (input) => enqueueTask(() => runInference(input)) };
 }
 
 export async function loadModel(name: ModelName): Promise<InferenceModel> {

@@ -1,4 +1,6 @@
-/** Values are `yyyy-MM-dd` in `date` mode and `HH:mm` in `time` mode, with no time zone. */
+/** The luxon format of a value in each mode. A value has no time zone. */
+export const PICKER_VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
 export interface DateTimePickerProps {
   colorScheme: 'dark' | 'light';
   isVisible: boolean;

@@ -22,6 +22,13 @@ export function groupByEmployee<Item extends { employeeId: string }>(
   return groupItems(items, ({ employeeId }) => employeeId);
 }
 
+export function mapValues<Key, Value, Result>(
+  map: Map<Key, Value>,
+  mapValue: (value: Value) => Result,
+): Map<Key, Result> {
+  return new Map(Array.from(map, ([key, value]) => [key, mapValue(value)]));
+}
+
 export function splitIntoBatches<Item>(
   items: Item[],
   batchSize: number,

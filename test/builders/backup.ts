@@ -15,7 +15,7 @@ import {
 import { exportBackup } from '@/services/backup/exportBackup';
 import { importBackup } from '@/services/backup/importBackup';
 import { openBackup, unlockBackup } from '@/services/backup/openBackup';
-import { hashSecret } from '@/services/crypto/secretHash';
+import { hashPin } from '@/services/crypto/secretHash';
 import { enrolFace } from '@/services/face/enrolFace';
 import { readFaceCipher } from '@/services/face/faceKey';
 import { readFaceTemplates } from '@/services/face/faceTemplates';
@@ -72,11 +72,11 @@ async function seedAttendance(kiosk: AppServices, employeeId: string) {
   });
 }
 
-/** Resolves a kiosk with a row in every table. Its data is the same on every call, but for salts and keys. */
+/** Resolves a kiosk with a row in every table. Its data is the same on every call, except for salts and keys. */
 export async function createPopulatedKiosk() {
   const kiosk = await createKiosk();
   const { clock, crypto, database } = kiosk;
-  const { hash: pinHash, salt: pinSalt } = await hashSecret(crypto, '0070');
+  const { pinHash, pinSalt } = await hashPin(crypto, '0070');
   const { id: employeeId } = await seedEmployee(kiosk, {
     ...BACKED_UP_EMPLOYEE,
     pinHash,
@@ -154,7 +154,7 @@ export async function importBackupBytes(
   );
 }
 
-/** Resolves all that a backup must carry: the tables but for the admin credentials, with faces decrypted. */
+/** Resolves all that a backup must carry: every table except the admin credentials, with faces decrypted. */
 export async function dumpPortableData(
   device: AppServices & { sqlite: SqlJsDatabase },
 ) {

@@ -7,11 +7,10 @@ import { Button, TextBox } from '@/components/atoms';
 import { ModalSheet } from '@/components/organisms';
 
 import { ALL_DATES, isDateInRange } from '@/domain/time/dates';
+import { PICKER_VALUE_FORMATS } from '@/platform/dateTimePicker';
 
 import { DateGrid } from './DateGrid';
 import { TimeGrid } from './TimeGrid';
-
-const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 function PickerSheet({
   maximumDate = ALL_DATES.endDate,
@@ -23,7 +22,7 @@ function PickerSheet({
 }: DateTimePickerProps) {
   const [text, setText] = useState(value);
   const range = { endDate: maximumDate, startDate: minimumDate };
-  const format = VALUE_FORMATS[mode];
+  const format = PICKER_VALUE_FORMATS[mode];
   const isWellFormed =
     DateTime.fromFormat(text, format, { zone: 'utc' }).toFormat(format) ===
     text;

@@ -32,14 +32,24 @@ function sumGapMin(interval: MinuteInterval, gaps: MinuteInterval[]): number {
   return gapMin;
 }
 
+/** A `windowEnd` before `windowStart` is on the next date. */
+export function getWindowLengthMin({
+  windowEnd,
+  windowStart,
+}: Omit<WindowBreakRule, 'type'>): number {
+  return (
+    (parseClockTime(windowEnd) - parseClockTime(windowStart) + DAY_MIN) %
+    DAY_MIN
+  );
+}
+
 /** Returns the break window of every date that `span` touches, clipped to `span`. */
 function listWindows(
   span: RoundedSpan,
   rule: WindowBreakRule,
 ): MinuteInterval[] {
-  const startOfDayMin = parseClockTime(rule.windowStart);
-  const lengthMin =
-    (parseClockTime(rule.windowEnd) - startOfDayMin + DAY_MIN) % DAY_MIN;
+  const startMinuteOfDay = parseClockTime(rule.windowStart);
+  const lengthMin = getWindowLengthMin(rule);
   const localSpanStart = span.start + span.startOffsetMin;
   const localSpanEnd = span.end + span.endOffsetMin;
   // The previous date's window can cross midnight into the span.
@@ -47,7 +57,7 @@ function listWindows(
 
   const windows: MinuteInterval[] = [];
   for (
-    let localStart = previousEpochDay * DAY_MIN + startOfDayMin;
+    let localStart = previousEpochDay * DAY_MIN + startMinuteOfDay;
     localStart < localSpanEnd;
     localStart += DAY_MIN
   ) {

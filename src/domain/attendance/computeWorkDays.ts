@@ -6,7 +6,8 @@ import { sumLeaveDaysByDate } from '@/domain/leave/leaveDays';
 import { formatEpochDay } from '@/domain/time/dates';
 
 import { computeWorkSpan } from './computeWorkSpan';
-import { getCheckState, listDayFlags } from './dayFlags';
+import { getCheckState } from './dayChecks';
+import { listDayFlags } from './dayFlags';
 import { comparePunches, pairPunches } from './pairPunches';
 import { createRulesSelector } from './payRules';
 

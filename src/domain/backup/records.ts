@@ -19,7 +19,7 @@ import {
   LIVENESS_LEVELS,
   THEME_PREFERENCES,
 } from '@/domain/settings/types';
-import { ALL_DATES } from '@/domain/time/dates';
+import { ALL_DATES, WEEK_DAY_COUNT } from '@/domain/time/dates';
 import { DAY_MIN } from '@/domain/time/units';
 
 /** In the order of a backup file: each table follows the tables that it references. */
@@ -134,7 +134,7 @@ export const RECORD_SCHEMAS = {
     roundOutDir: z.enum(ROUNDING_DIRECTIONS),
     roundUnitMin: z.literal(ROUNDING_UNITS_MIN),
     weeklyOvertimeThresholdMin: minuteCount.nullable(),
-    weekStartDay: z.int().min(1).max(7),
+    weekStartDay: z.int().min(1).max(WEEK_DAY_COUNT),
   }),
   punchCorrections: z.strictObject({
     action: z.enum(CORRECTION_ACTIONS),

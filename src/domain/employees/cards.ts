@@ -2,6 +2,8 @@ import type { Employee } from './types';
 
 import { splitIntoBatches } from '@/utils/collections';
 
+import { isActiveEmployee } from './isActiveEmployee';
+
 /** What a card shows about its owner. */
 export interface CardHolder {
   code: string;
@@ -40,7 +42,7 @@ export function listEmployeesWithoutCard(employees: Employee[]): Employee[] {
 
 /** Returns the groups that can be printed: all active employees, and those without a card when that differs. */
 export function listPrintBatches(employees: Employee[]): PrintBatch[] {
-  const activeEmployees = employees.filter(({ active }) => active);
+  const activeEmployees = employees.filter(isActiveEmployee);
   const employeesWithoutCard = listEmployeesWithoutCard(activeEmployees);
   const batches = splitIntoParts('All active employees', activeEmployees);
   return employeesWithoutCard.length < activeEmployees.length

@@ -2,15 +2,16 @@ import type { GrantFields } from './schemas';
 import type { LeaveTaken } from './types';
 
 import { formatDate } from '@/domain/time/format';
-import { sumValues } from '@/utils/collections';
 import { formatCount } from '@/utils/text';
+
+import { sumLeaveDays } from './leaveDays';
 
 /** Returns why a grant with `charges` cannot change to `fields`, in the user's words, or null. */
 export function findCorrectionConflict(
   fields: GrantFields,
   charges: LeaveTaken[],
 ): string | null {
-  const usedDays = sumValues(charges, ({ days }) => days);
+  const usedDays = sumLeaveDays(charges);
   if (fields.days < usedDays) {
     return `This grant can’t be less than the ${formatCount(usedDays, 'day')} already used.`;
   }

@@ -3,6 +3,8 @@ import type { LeaveGrant, LeaveTaken } from './types';
 import { compareDates } from '@/domain/time/dates';
 import { groupItems, sumValues } from '@/utils/collections';
 
+import { sumLeaveDays } from './leaveDays';
+
 export interface GrantUsage extends LeaveGrant {
   remainingDays: number;
   /** Includes bookings for future dates. */
@@ -17,10 +19,7 @@ export function listGrantUsages(
   const chargesByGrant = groupItems(leaveTaken, ({ grantId }) => grantId);
   return grants
     .map((grant) => {
-      const usedDays = sumValues(
-        chargesByGrant.get(grant.id) ?? [],
-        ({ days }) => days,
-      );
+      const usedDays = sumLeaveDays(chargesByGrant.get(grant.id) ?? []);
       return {
         ...grant,
         remainingDays: Math.max(0, grant.days - usedDays),

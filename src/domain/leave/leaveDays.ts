@@ -1,5 +1,11 @@
 import type { LeaveTaken } from './types';
 
+import { sumValues } from '@/utils/collections';
+
+export function sumLeaveDays(leaveTaken: Pick<LeaveTaken, 'days'>[]): number {
+  return sumValues(leaveTaken, ({ days }) => days);
+}
+
 /** Returns the days of leave on each date that has any. */
 export function sumLeaveDaysByDate(
   leaveTaken: Pick<LeaveTaken, 'date' | 'days'>[],

@@ -5,8 +5,6 @@ import { createDecimalSchema } from '@/domain/validation/textSchemas';
 
 const MIN_HOURS = 1;
 
-export const DAY_HOURS = 24;
-
 /** Parses a typed number of hours, such as `7.5`. */
 export function createHoursSchema(maxHours: number) {
   const message = `Enter ${MIN_HOURS} to ${maxHours} hours, such as 8 or 7.5.`;

@@ -2,7 +2,9 @@ import type { RuleValues } from './versions';
 
 import { z } from 'zod';
 
-import { createHoursSchema, DAY_HOURS } from './hoursField';
+import { DAY_HOURS } from '@/domain/time/units';
+
+import { createHoursSchema } from './hoursField';
 
 export const leaveDayFormSchema = z.object({
   leaveDayHours: createHoursSchema(DAY_HOURS),

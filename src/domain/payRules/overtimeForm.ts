@@ -3,12 +3,9 @@ import type { RuleValues } from './versions';
 import { z } from 'zod';
 
 import { WEEK_DAY_COUNT } from '@/domain/time/dates';
+import { DAY_HOURS } from '@/domain/time/units';
 
-import {
-  createThresholdSchema,
-  DAY_HOURS,
-  formatThresholdHours,
-} from './hoursField';
+import { createThresholdSchema, formatThresholdHours } from './hoursField';
 
 /** A threshold is typed in hours, and is null while it is turned off. */
 export const overtimeFormSchema = z

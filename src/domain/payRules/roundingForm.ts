@@ -3,19 +3,15 @@ import type { RuleValues } from './versions';
 
 import { z } from 'zod';
 
+import { getWindowLengthMin } from '@/domain/attendance/breaks';
 import {
   ROUNDING_DIRECTIONS,
   ROUNDING_UNITS_MIN,
 } from '@/domain/attendance/payRules';
-import { parseClockTime } from '@/domain/time/localTime';
-import { DAY_MIN, HOUR_MIN } from '@/domain/time/units';
+import { DAY_HOURS, HOUR_MIN } from '@/domain/time/units';
 import { createDecimalSchema } from '@/domain/validation/textSchemas';
 
-import {
-  createThresholdSchema,
-  DAY_HOURS,
-  formatThresholdHours,
-} from './hoursField';
+import { createThresholdSchema, formatThresholdHours } from './hoursField';
 
 /** A longer window is almost always a start and an end that were swapped. */
 const MAX_WINDOW_HOURS = 12;
@@ -52,10 +48,8 @@ const thresholdFields = commonFields
 const windowFields = commonFields
   .extend({ breakType: z.literal('window') })
   .refine(
-    ({ windowEnd, windowStart }) => {
-      const lengthMin =
-        (parseClockTime(windowEnd) - parseClockTime(windowStart) + DAY_MIN) %
-        DAY_MIN;
+    (fields) => {
+      const lengthMin = getWindowLengthMin(fields);
       return lengthMin > 0 && lengthMin <= MAX_WINDOW_HOURS * HOUR_MIN;
     },
     {

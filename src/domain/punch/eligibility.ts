@@ -1,6 +1,8 @@
 import type { Employee } from '@/domain/employees/types';
 import type { Settings } from '@/domain/settings/types';
 
+import { isActiveEmployee } from '@/domain/employees/isActiveEmployee';
+
 /** A deleted employee counts as `inactive`. */
 export type PunchRefusal = 'inactive' | 'not_owner';
 
@@ -11,7 +13,7 @@ export function findPunchRefusal(
   employee: Employee,
   { mode, ownerEmployeeId }: OwnerSettings,
 ): PunchRefusal | null {
-  if (!employee.active || employee.deletedAt !== null) {
+  if (!isActiveEmployee(employee)) {
     return 'inactive';
   }
   return mode === 'personal' && employee.id !== ownerEmployeeId

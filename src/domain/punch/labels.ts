@@ -1,12 +1,11 @@
-import type { PunchEvent, PunchType } from '@/domain/attendance/types';
+import type { PunchTime } from '@/domain/attendance/punchTime';
+import type { PunchType } from '@/domain/attendance/types';
 import type { PunchRefusal } from './eligibility';
 
 import { formatClockTime, formatDate } from '@/domain/time/format';
 import { getLocalDate } from '@/domain/time/localTime';
 
 const HALF_DAY_HOURS = 12;
-
-type PunchTime = Pick<PunchEvent, 'rawTime' | 'utcOffsetMin'>;
 
 export const PUNCH_RESULT_LABELS: Record<PunchType, string> = {
   in: 'Clocked in',

@@ -10,6 +10,12 @@ export interface DateRange {
   startDate: string;
 }
 
+/** Epoch milliseconds, from `startTime` up to but excluding `endTime`. */
+export interface TimeRange {
+  endTime: number;
+  startTime: number;
+}
+
 /** Bounds every date that the app stores. */
 export const ALL_DATES: DateRange = {
   endDate: '2999-12-31',
@@ -66,6 +72,18 @@ export function listDates(range: DateRange): string[] {
 
 export function isWeekend(date: string): boolean {
   return parseDate(date).weekday >= SATURDAY;
+}
+
+export function getUtcTimeRange({ endDate, startDate }: DateRange): TimeRange {
+  return {
+    endTime: (getEpochDay(endDate) + 1) * DAY_MS,
+    startTime: getEpochDay(startDate) * DAY_MS,
+  };
+}
+
+/** Returns the range that contains only `date`. */
+export function getDayRange(date: string): DateRange {
+  return { endDate: date, startDate: date };
 }
 
 /** Returns the calendar month that contains `date`. */

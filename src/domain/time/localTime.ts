@@ -3,7 +3,10 @@ import type { Zone } from 'luxon';
 import { DateTime, Info } from 'luxon';
 
 import { formatEpochDay } from './dates';
-import { DAY_MIN, HOUR_MIN, MINUTE_MS } from './units';
+import { DAY_MIN, HOUR_MIN, HOUR_MS, MINUTE_MS } from './units';
+
+/** No time zone is further from UTC, in either direction. */
+export const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 /** Android (`GMT+05:30`) and iOS (`GMT+0530`) name a zone without a region like this. `Intl` rejects both. */
 const FIXED_OFFSET_ZONE_PATTERN = /^GMT([+-]\d{2}):?(\d{2})$/;

@@ -9,7 +9,9 @@ import { findNearestEmployee, scoreGallery } from '../matching/gallery';
 import { MatchWindow } from '../matching/matchWindow';
 import { isSameFace } from '../matching/score';
 
-const FRAME_TIMEOUT_MS = 500;
+/** A track ends, and its face is cleared from the screen, after this long without a frame. */
+export const FRAME_TIMEOUT_MS = 500;
+
 /** A larger movement between two frames, in face sizes, may be another face. */
 const MAX_FRAME_MOVEMENT = 0.5;
 /** Consecutive frames are nearly identical, and embedding each would miss blinks. */

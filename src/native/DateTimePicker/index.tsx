@@ -5,11 +5,10 @@ import { DateTime } from 'luxon';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import { parseTimeZone } from '@/domain/time/localTime';
+import { PICKER_VALUE_FORMATS } from '@/platform/dateTimePicker';
 
 import { clock } from '../clock';
 import { useStableCallback } from '../useStableCallback';
-
-const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** iOS ignores `is24Hour` and takes the hour cycle from the locale. */
 const LOCALE_WITH_24_HOURS = 'en-GB';
@@ -48,7 +47,9 @@ export function DateTimePicker({
   const handleConfirm = useStableCallback((date: Date) => {
     const dateTime = DateTime.fromJSDate(date, { zone });
     onConfirm(
-      dateTime.setLocale(LOCALE_WITH_24_HOURS).toFormat(VALUE_FORMATS[mode]),
+      dateTime
+        .setLocale(LOCALE_WITH_24_HOURS)
+        .toFormat(PICKER_VALUE_FORMATS[mode]),
     );
   });
 

@@ -6,13 +6,15 @@ import {
   unlink,
 } from 'react-native-fs';
 
+import { HOUR_MS } from '@/domain/time/units';
+
 import { clock } from '../clock';
 
 /** On Android, react-native-share can expose files only from the cache directory. */
 const ROOT_DIRECTORY = `${CachesDirectoryPath}/temporary-files`;
 
 /** Android reports a share as complete before the target app has read the file. */
-const RETENTION_MS = 60 * 60_000;
+const RETENTION_MS = HOUR_MS;
 
 let directoryCount = 0;
 

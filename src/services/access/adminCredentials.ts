@@ -13,17 +13,16 @@ import {
   RECOVERY_CODE_LENGTH,
 } from '@/domain/access/recoveryCode';
 import { generateRandomBytes } from '@/services/crypto/random';
-import { hashSecret, verifySecret } from '@/services/crypto/secretHash';
+import {
+  hashPin,
+  hashSecret,
+  verifySecret,
+} from '@/services/crypto/secretHash';
 
 type AccessServices = Pick<
   AppServices,
   'crypto' | 'database' | 'lockoutTracker'
 >;
-
-async function hashAdminPin(crypto: CryptoProvider, pin: string) {
-  const { hash, salt } = await hashSecret(crypto, pin);
-  return { pinHash: hash, pinSalt: salt };
-}
 
 async function hashRecoveryCode(crypto: CryptoProvider, code: string | null) {
   if (code === null) {
@@ -40,7 +39,7 @@ export async function createAdminCredentials(
   recoveryCode: string | null = null,
 ): Promise<AdminCredentials> {
   return {
-    ...(await hashAdminPin(crypto, pin)),
+    ...(await hashPin(crypto, pin)),
     ...(await hashRecoveryCode(crypto, recoveryCode)),
   };
 }
@@ -60,7 +59,7 @@ export async function changeAdminPin(
   { crypto, database }: AccessServices,
   newPin: string,
 ): Promise<void> {
-  await updateAdminCredentials(database, await hashAdminPin(crypto, newPin));
+  await updateAdminCredentials(database, await hashPin(crypto, newPin));
 }
 
 /** Replaces the PIN and revokes the used recovery code in one statement, and then lifts the PIN lockout. */

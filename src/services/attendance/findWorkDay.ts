@@ -2,6 +2,8 @@ import type { SqlExecutor } from '@/data/database';
 import type { WorkDay } from '@/domain/attendance/types';
 import type { WorkDayKey } from '@/domain/attendance/workDayKey';
 
+import { getDayRange } from '@/domain/time/dates';
+
 import { loadEmployeeWorkDays } from './loadWorkDays';
 
 /** Resolves null when no punch belongs to `date`. */
@@ -10,7 +12,7 @@ export async function findWorkDay(
   { date, employeeId }: WorkDayKey,
   now: number,
 ): Promise<WorkDay | null> {
-  const range = { endDate: date, startDate: date };
+  const range = getDayRange(date);
   const days = await loadEmployeeWorkDays(executor, employeeId, range, now);
   return days.at(0) ?? null;
 }

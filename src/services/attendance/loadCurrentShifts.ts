@@ -5,6 +5,7 @@ import type { LocalInstant } from '@/services/clock/localNow';
 
 import { getCurrentShift } from '@/domain/attendance/currentShift';
 import { addDays } from '@/domain/time/dates';
+import { mapValues } from '@/utils/collections';
 
 import { loadWorkDays } from './loadWorkDays';
 
@@ -26,11 +27,8 @@ export async function loadStartedWorkDays(
       startDate: addDays(now.date, -LOOKBACK_DAY_COUNT),
     },
   });
-  return new Map(
-    Array.from(workDaysByEmployee, ([employeeId, workDays]) => [
-      employeeId,
-      workDays.filter(({ punches }) => punches[0].rawTime <= now.time),
-    ]),
+  return mapValues(workDaysByEmployee, (workDays) =>
+    workDays.filter(({ punches }) => punches[0].rawTime <= now.time),
   );
 }
 
@@ -45,11 +43,8 @@ export async function loadCurrentShifts(
     employeeIds,
     now,
   );
-  return new Map(
-    Array.from(workDaysByEmployee, ([employeeId, workDays]) => [
-      employeeId,
-      getCurrentShift(workDays, now.date),
-    ]),
+  return mapValues(workDaysByEmployee, (workDays) =>
+    getCurrentShift(workDays, now.date),
   );
 }
 

@@ -6,6 +6,7 @@ import {
   computeOvertime,
   getOvertimeStartDate,
 } from '@/domain/attendance/overtime';
+import { mapValues } from '@/utils/collections';
 
 import { loadWorkDays } from './loadWorkDays';
 
@@ -24,12 +25,7 @@ export async function loadPaidWorkDays(
     payRules,
     range: { endDate, startDate: getOvertimeStartDate(startDate, payRules) },
   });
-  return new Map(
-    Array.from(workDaysByEmployee, ([employeeId, workDays]) => [
-      employeeId,
-      computeOvertime(workDays, payRules).filter(
-        ({ date }) => date >= startDate,
-      ),
-    ]),
+  return mapValues(workDaysByEmployee, (workDays) =>
+    computeOvertime(workDays, payRules).filter(({ date }) => date >= startDate),
   );
 }

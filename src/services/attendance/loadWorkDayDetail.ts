@@ -18,8 +18,8 @@ import {
   getPunchDate,
   listPunchEntries,
 } from '@/domain/attendance/punchLog';
-import { addDays } from '@/domain/time/dates';
-import { sumValues } from '@/utils/collections';
+import { sumLeaveDays } from '@/domain/leave/leaveDays';
+import { addDays, getDayRange } from '@/domain/time/dates';
 
 import { findWorkDay } from './findWorkDay';
 
@@ -68,7 +68,7 @@ export async function loadWorkDayDetail(
   now: number,
 ): Promise<WorkDayDetail> {
   const { date, employeeId } = key;
-  const range = { endDate: date, startDate: date };
+  const range = getDayRange(date);
   const day = await findWorkDay(executor, key, now);
   const breakOverrides = await listBreakOverrides(
     executor,
@@ -88,7 +88,7 @@ export async function loadWorkDayDetail(
     employeeId,
     entries,
     hasBreakOverride: typeof breakOverrides.at(-1)?.breakMin === 'number',
-    leaveDays: sumValues(leaveTaken, ({ days }) => days),
+    leaveDays: sumLeaveDays(leaveTaken),
     rules: selectRules(date),
   };
 }

@@ -11,11 +11,9 @@ import { listPunches } from '@/data/punchRepository';
 import { computeWorkDays } from '@/domain/attendance/computeWorkDays';
 import { hasPairingAnchor } from '@/domain/attendance/pairingAnchor';
 import { getEpochDay, isDateInRange } from '@/domain/time/dates';
+import { MAX_UTC_OFFSET_MS } from '@/domain/time/localTime';
 import { DAY_MS, HOUR_MS } from '@/domain/time/units';
 import { groupByEmployee } from '@/utils/collections';
-
-/** A date starts at most this long before midnight UTC. */
-const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 /** From midnight UTC: the date (24 h), its zone (12 h), a continuation (16 h) and its session (24 h). */
 const LOOKAHEAD_MS = 76 * HOUR_MS;

@@ -10,7 +10,7 @@ import {
   countRecords,
   listPunchStates,
 } from '@/data/backupRepository';
-import { sumValues } from '@/utils/collections';
+import { sumLeaveDays } from '@/domain/leave/leaveDays';
 
 import { scanBackup } from './openBackup';
 
@@ -22,7 +22,7 @@ function addToCounts(counts: RecordCounts, { records, table }: RecordBatch) {
   } else if (table === 'faceTemplates') {
     counts.faceCount += records.length;
   } else if (table === 'leaveTaken') {
-    counts.leaveDayCount += sumValues(records, ({ days }) => days);
+    counts.leaveDayCount += sumLeaveDays(records);
   } else if (table === 'punches') {
     counts.punchCount += records.filter(
       ({ voidedAt }) => voidedAt === null,

@@ -3,7 +3,7 @@ import type { WorkDayKey } from '@/domain/attendance/workDayKey';
 import type { AppServices } from '@/services/appServices';
 
 import { deleteDayCheck, saveDayCheck } from '@/data/dayCheckRepository';
-import { getCheckSignature } from '@/domain/attendance/dayFlags';
+import { getCheckSignature } from '@/domain/attendance/dayChecks';
 import { refreshFlagIndex } from '@/services/attendance/refreshFlagIndex';
 
 type Services = Pick<AppServices, 'clock' | 'database'>;

@@ -9,9 +9,14 @@ import { generateRandomBytes } from './random';
 const ITERATION_COUNT = 100_000;
 
 /** Both fields are base64. */
-export interface SecretHash {
+interface SecretHash {
   hash: string;
   salt: string;
+}
+
+export interface PinHash {
+  pinHash: string;
+  pinSalt: string;
 }
 
 /** Hashes a PIN or a recovery code under a fresh salt. */
@@ -41,4 +46,13 @@ export async function verifySecret(
     hash.length ^ expectedHash.length,
   );
   return difference === 0;
+}
+
+/** Resolves the hash of `pin` under the column names of employees and admin credentials. */
+export async function hashPin(
+  crypto: CryptoProvider,
+  pin: string,
+): Promise<PinHash> {
+  const { hash, salt } = await hashSecret(crypto, pin);
+  return { pinHash: hash, pinSalt: salt };
 }

@@ -11,6 +11,7 @@ import { countFlaggedDays } from '@/data/flagIndexRepository';
 import { getSettings } from '@/data/settingsRepository';
 import { DAY_FLAGS } from '@/domain/attendance/punchLog';
 import { isBackupDue } from '@/domain/backup/backupAge';
+import { isActiveEmployee } from '@/domain/employees/isActiveEmployee';
 import { listPunchMethods } from '@/domain/employees/punchMethods';
 import { filterEligibleEmployees } from '@/domain/punch/eligibility';
 import { DAY_MS } from '@/domain/time/units';
@@ -80,9 +81,7 @@ export async function loadDashboard(
   const now = getLocalNow(clock);
   const settings = await getSettings(database);
   const employees = await listEmployeesIncludingDeleted(database);
-  const activeEmployees = employees.filter(
-    ({ active, deletedAt }) => active && deletedAt === null,
-  );
+  const activeEmployees = employees.filter(isActiveEmployee);
   const eligibleEmployees = filterEligibleEmployees(employees, settings);
   const hasFaces = employees.some(
     ({ faceEnrolledAt }) => faceEnrolledAt !== null,

@@ -4,8 +4,10 @@ import type { Employee } from '@/domain/employees/types';
 import type { LocalInstant } from '@/services/clock/localNow';
 
 import { listLeaveTaken } from '@/data/leaveTakenRepository';
+import { sumLeaveDays } from '@/domain/leave/leaveDays';
+import { getDayRange } from '@/domain/time/dates';
 import { loadCurrentShifts } from '@/services/attendance/loadCurrentShifts';
-import { groupByEmployee, sumValues } from '@/utils/collections';
+import { groupByEmployee } from '@/utils/collections';
 
 export type TodayGroup = 'leave' | CurrentShift['status'];
 
@@ -17,7 +19,7 @@ export interface TodayEntry {
 
 export type TodayBoard = Record<TodayGroup, TodayEntry[]>;
 
-/** Work outranks leave, except for the end of yesterday's night shift. */
+/** Work takes precedence over leave, except for the end of yesterday's night shift. */
 function getGroup({ leaveDays, shift }: TodayEntry, today: string): TodayGroup {
   const hasWorkToday =
     shift.status === 'working' ||
@@ -32,7 +34,7 @@ export async function loadTodayBoard(
   now: LocalInstant,
 ): Promise<TodayBoard> {
   const employeeIds = employees.map(({ id }) => id);
-  const range = { endDate: now.date, startDate: now.date };
+  const range = getDayRange(now.date);
   const shifts = await loadCurrentShifts(executor, employeeIds, now);
   const leaveTaken = groupByEmployee(
     await listLeaveTaken(executor, employeeIds, range),
@@ -46,10 +48,7 @@ export async function loadTodayBoard(
   for (const employee of employees) {
     const entry: TodayEntry = {
       employee,
-      leaveDays: sumValues(
-        leaveTaken.get(employee.id) ?? [],
-        ({ days }) => days,
-      ),
+      leaveDays: sumLeaveDays(leaveTaken.get(employee.id) ?? []),
       shift: shifts.get(employee.id) ?? { status: 'absent' },
     };
     board[getGroup(entry, now.date)].push(entry);

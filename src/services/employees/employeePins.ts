@@ -5,7 +5,7 @@ import {
   MAX_PIN_LENGTH,
   MIN_EMPLOYEE_PIN_LENGTH,
 } from '@/domain/settings/pins';
-import { hashSecret } from '@/services/crypto/secretHash';
+import { hashPin } from '@/services/crypto/secretHash';
 import { UserError } from '@/utils/errors';
 
 type Services = Pick<AppServices, 'crypto' | 'database' | 'lockoutTracker'>;
@@ -25,8 +25,7 @@ export async function setEmployeePin(
       `A PIN has ${MIN_EMPLOYEE_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits.`,
     );
   }
-  const { hash, salt } = await hashSecret(crypto, pin);
-  await updateEmployee(database, employeeId, { pinHash: hash, pinSalt: salt });
+  await updateEmployee(database, employeeId, await hashPin(crypto, pin));
   await lockoutTracker.clearFailures(`employee:${employeeId}`);
 }
 

@@ -6,6 +6,7 @@ import {
   insertLeaveTaken,
 } from '@/data/leaveTakenRepository';
 import { allocateLeave, findRefusalReason } from '@/domain/leave/leaveRequest';
+import { getDayRange } from '@/domain/time/dates';
 import { refreshFlagIndex } from '@/services/attendance/refreshFlagIndex';
 import { UserError } from '@/utils/errors';
 
@@ -19,10 +20,11 @@ export function takeLeave(
 ): Promise<void> {
   const { date } = request;
   return database.runTransaction(async (transaction) => {
-    const records = await loadLeaveRecords(transaction, employeeId, {
-      endDate: date,
-      startDate: date,
-    });
+    const records = await loadLeaveRecords(
+      transaction,
+      employeeId,
+      getDayRange(date),
+    );
     const refusalReason = findRefusalReason(request, records);
     if (refusalReason !== null) {
       throw new UserError(refusalReason);

@@ -8,6 +8,7 @@ import { listPayRules } from '@/data/payRulesRepository';
 import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
 import { LONG_SPAN_MS } from '@/domain/attendance/dayFlags';
 import { createRulesSelector } from '@/domain/attendance/payRules';
+import { getDayRange } from '@/domain/time/dates';
 import { loadCurrentShift } from '@/services/attendance/loadCurrentShifts';
 
 export interface ShiftStatus {
@@ -25,10 +26,11 @@ async function loadRunningWorkedMin(
   { time, utcOffsetMin }: LocalInstant,
 ): Promise<number> {
   const selectRules = createRulesSelector(await listPayRules(executor));
-  const overrides = await listBreakOverrides(executor, [inPunch.employeeId], {
-    endDate: date,
-    startDate: date,
-  });
+  const overrides = await listBreakOverrides(
+    executor,
+    [inPunch.employeeId],
+    getDayRange(date),
+  );
   const outPunch = { rawTime: time, type: 'out', utcOffsetMin } as const;
   const closedSessions = sessions.map((session) =>
     session.inPunch === inPunch ? { ...session, outPunch } : session,

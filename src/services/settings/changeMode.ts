@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/appServices';
 
 import { getEmployee } from '@/data/employeeRepository';
 import { updateSettings } from '@/data/settingsRepository';
+import { isActiveEmployee } from '@/domain/employees/isActiveEmployee';
 import { UserError } from '@/utils/errors';
 
 /** Switches to personal mode for `ownerEmployeeId`, or to kiosk mode when it is null. Only the settings row changes. */
@@ -11,12 +12,11 @@ export function changeMode(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     if (ownerEmployeeId !== null) {
-      const { active, deletedAt, name } = await getEmployee(
-        transaction,
-        ownerEmployeeId,
-      );
-      if (!active || deletedAt !== null) {
-        throw new UserError(`${name} isn’t active. Choose another owner.`);
+      const owner = await getEmployee(transaction, ownerEmployeeId);
+      if (!isActiveEmployee(owner)) {
+        throw new UserError(
+          `${owner.name} isn’t active. Choose another owner.`,
+        );
       }
     }
     const mode = ownerEmployeeId === null ? 'kiosk' : 'personal';

@@ -9,7 +9,7 @@ import { insertSettings } from '@/data/settingsRepository';
 import { DEFAULT_PAY_RULES } from '@/domain/attendance/payRules';
 import { DEFAULT_SETTINGS } from '@/domain/settings/defaults';
 import { createAdminCredentials } from '@/services/access/adminCredentials';
-import { hashSecret } from '@/services/crypto/secretHash';
+import { hashPin } from '@/services/crypto/secretHash';
 import { storeFaceCapture } from '@/services/face/enrolFace';
 import { FaceKeyError } from '@/services/face/faceKey';
 import { UserError } from '@/utils/errors';
@@ -45,13 +45,11 @@ async function insertOwner(
   transaction: SqlExecutor,
   { code, faceCapture, name, pin }: OwnerInput,
 ): Promise<string> {
-  const { hash, salt } = await hashSecret(services.crypto, pin);
   const employeeId = await insertEmployee(transaction, {
+    ...(await hashPin(services.crypto, pin)),
     code,
     createdAt: services.clock.getTime(),
     name,
-    pinHash: hash,
-    pinSalt: salt,
   });
   if (faceCapture) {
     await storeFaceCapture(

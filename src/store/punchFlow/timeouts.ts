@@ -3,8 +3,6 @@ import type { PunchRequest, PunchResult } from '@/domain/punch/types';
 import { getFollowUpRequest } from '@/domain/punch/followUp';
 import { SECOND_MS } from '@/domain/time/units';
 
-/** The shown face is cleared after this long without a frame. */
-export const FRAME_TIMEOUT_MS = 500;
 export const RECOGNITION_TIMEOUT_MS = 5 * SECOND_MS;
 export const LIVENESS_TIMEOUT_MS = 8 * SECOND_MS;
 /** How long a failed tap is explained, and its type carried to QR or PIN. */

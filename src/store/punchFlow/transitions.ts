@@ -2,10 +2,11 @@ import type { PunchRequest } from '@/domain/punch/types';
 import type { RecognitionState } from '@/face/recognition/recognitionSession';
 import type { PunchFlowState } from './types';
 
+import { FRAME_TIMEOUT_MS } from '@/face/recognition/faceTrack';
 import { NO_FACE_STATE } from '@/face/recognition/recognitionSession';
 
 import { expireTap } from './pendingTap';
-import { FRAME_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from './timeouts';
+import { RECOGNITION_TIMEOUT_MS } from './timeouts';
 
 /** Returns false while a punch is being saved or its result is showing. */
 export function canStartPunch({ step }: PunchFlowState): boolean {

@@ -1,7 +1,7 @@
 import { buildPayRules, parsePunches } from '@test/builders/attendance';
 
 import { computeWorkDays } from '../computeWorkDays';
-import { getPunchSignature } from '../dayFlags';
+import { getCheckSignature } from '../dayChecks';
 
 const DATE = '2027-01-11';
 
@@ -64,7 +64,10 @@ describe('a clock change', () => {
 
 describe('a day check', () => {
   const dayChecks = [
-    { date: DATE, punchSignature: getPunchSignature(buildShift('17:00')) },
+    {
+      date: DATE,
+      punchSignature: getCheckSignature(computeDay(buildShift('17:00'))),
+    },
   ];
 
   it('holds while the punches are unchanged', () => {

@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '@/domain/time/units';
 import { fileSystem } from '@test/native/fileSystem';
 
 import {
   createTemporaryDirectory,
   deleteStaleFiles,
 } from '../temporaryDirectories';
-
-const MINUTE_MS = 60_000;
 
 jest.useFakeTimers();
 

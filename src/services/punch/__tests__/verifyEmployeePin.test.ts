@@ -1,4 +1,4 @@
-import { hashSecret } from '@/services/crypto/secretHash';
+import { hashPin } from '@/services/crypto/secretHash';
 import { createKiosk, seedEmployee } from '@test/builders/device';
 
 import { verifyEmployeePin } from '../verifyEmployeePin';
@@ -6,8 +6,7 @@ import { verifyEmployeePin } from '../verifyEmployeePin';
 let kiosk;
 
 async function seedEmployeeWithPin(pin: string) {
-  const { hash, salt } = await hashSecret(kiosk.crypto, pin);
-  return seedEmployee(kiosk, { pinHash: hash, pinSalt: salt });
+  return seedEmployee(kiosk, await hashPin(kiosk.crypto, pin));
 }
 
 beforeEach(async () => {

@@ -1,13 +1,10 @@
 import fc from 'fast-check';
 
+import { FRAME_TIMEOUT_MS } from '@/face/recognition/faceTrack';
 import { NO_FACE_STATE } from '@/face/recognition/recognitionSession';
 
 import { punchFlowActions as actions, punchFlowSlice } from '../slice';
-import {
-  FRAME_TIMEOUT_MS,
-  LIVENESS_TIMEOUT_MS,
-  RECOGNITION_TIMEOUT_MS,
-} from '../timeouts';
+import { LIVENESS_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from '../timeouts';
 
 const PEOPLE = ['amara', 'ben'];
 const PARAMETERS = { numRuns: 300, seed: 1 };

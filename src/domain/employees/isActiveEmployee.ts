@@ -1,0 +1,5 @@
+import type { Employee } from './types';
+
+export function isActiveEmployee({ active, deletedAt }: Employee): boolean {
+  return active && deletedAt === null;
+}
