@@ -53,14 +53,14 @@ export async function countBackedUpRows(
 export async function countRecords(
   executor: SqlExecutor,
 ): Promise<RecordCounts> {
-  // Counting all punches reads only index pages; a condition would read every row.
+  // Both punch counts use an index, whereas `voidedAt IS NULL` would read every row.
   const [counts] = await executor.execute<RecordCounts>(
     `SELECT
        (SELECT count(*) FROM employees WHERE deletedAt IS NULL) AS employeeCount,
        (SELECT count(*) FROM faceTemplates) AS faceCount,
        (SELECT total(days) FROM leaveTaken) AS leaveDayCount,
        (SELECT count(*) FROM punches) - (
-         SELECT count(DISTINCT punchId) FROM punchCorrections WHERE action = 'void'
+         SELECT count(*) FROM punches WHERE voidedAt IS NOT NULL
        ) AS punchCount`,
   );
   return counts;

@@ -4,7 +4,7 @@ import type { SqlExecutor } from './database';
 
 import { insertRow, selectDatedRows } from './sql';
 
-/** Resolves the overrides, oldest first. */
+/** Resolves the overrides by employee and date. Those of one work day are oldest first. */
 export function listBreakOverrides(
   executor: SqlExecutor,
   employeeIds: string[],

@@ -88,7 +88,7 @@ export async function updateRow(
   }
 }
 
-/** Resolves the rows of `table` for `employeeIds` whose `date` is in `range`, in insertion order. */
+/** Resolves the rows of `table` for `employeeIds` whose `date` is in `range`, by employee, date and insertion order. */
 export function selectDatedRows<Row>(
   executor: SqlExecutor,
   table: string,
@@ -99,7 +99,7 @@ export function selectDatedRows<Row>(
     `SELECT * FROM ${table}
      WHERE employeeId IN (${buildPlaceholders(employeeIds.length)})
        AND date BETWEEN ? AND ?
-     ORDER BY rowid`,
+     ORDER BY employeeId, date, rowid`,
     [...employeeIds, range.startDate, range.endDate],
   );
 }

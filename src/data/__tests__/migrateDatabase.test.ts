@@ -1,6 +1,10 @@
 import { createKiosk, seedEmployee } from '@test/builders/device';
 import { createFakePlatform } from '@test/fakes/fakePlatform';
-import { listAtomicityViolations } from '@test/faults/statementFailures';
+import { limitDiskSpace } from '@test/faults/fullDisk';
+import {
+  dumpDatabase,
+  listAtomicityViolations,
+} from '@test/faults/statementFailures';
 
 import { listEmployees } from '../employeeRepository';
 import { INITIAL_SCHEMA } from '../migrations/001_initialSchema';
@@ -33,6 +37,19 @@ it('applies only the pending migrations and keeps the data', async () => {
   expect(await listEmployees(kiosk.database)).toEqual([
     { ...employee, team: 'none' },
   ]);
+});
+
+it('keeps the old schema and data when an upgrade fills the disk', async () => {
+  const { database, sqlite } = await createKiosk();
+  const upgrade = ['DELETE FROM settings', 'CREATE TABLE teams (name TEXT)'];
+  limitDiskSpace(sqlite);
+  const expectedData = dumpDatabase(sqlite);
+
+  await expect(
+    migrateDatabase(database, [INITIAL_SCHEMA, upgrade]),
+  ).rejects.toThrow('disk is full');
+
+  expect(dumpDatabase(sqlite)).toEqual(expectedData);
 });
 
 it('refuses a database from a newer version', async () => {

@@ -78,6 +78,7 @@ export const INITIAL_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX punchesByEmployee ON punches (employeeId, rawTime)',
   'CREATE INDEX punchesByTime ON punches (rawTime)',
+  'CREATE INDEX voidedPunches ON punches (employeeId, rawTime) WHERE voidedAt IS NOT NULL',
 
   `CREATE TABLE punchCorrections (
     id INTEGER PRIMARY KEY,

@@ -11,6 +11,7 @@ import { addDays, ALL_DATES, isDateInRange } from '@/domain/time/dates';
 import { HOUR_MS } from '@/domain/time/units';
 import { punchHistoryArbitrary } from '@test/builders/arbitraries';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
+import { listPlanSteps } from '@test/database/listPlanSteps';
 
 import { loadPunchLogPage } from '../loadPunchLogPage';
 import { loadWorkDays } from '../loadWorkDays';
@@ -175,27 +176,21 @@ describe('query plans', () => {
       const workplace = await createWorkplace();
       const { database } = workplace;
       await seedPunches(workplace, 'a', 'in 2027-01-04 09:00');
-      const planSteps = [];
-      const explainingExecutor = {
-        async execute(sql, params) {
-          if (/FROM (punches|flagIndex)/.test(sql)) {
-            planSteps.push(
-              ...(await database.execute(`EXPLAIN QUERY PLAN ${sql}`, params)),
-            );
-          }
-          return database.execute(sql, params);
-        },
-      };
 
-      await loadPunchLogPage(explainingExecutor, {
-        cursor: pageCursor,
-        filter: { ...ALL_PUNCHES, ...filterFields },
-        now: NOW,
-      });
+      const planSteps = await listPlanSteps(
+        database,
+        /FROM (punches|flagIndex)/,
+        (executor) =>
+          loadPunchLogPage(executor, {
+            cursor: pageCursor,
+            filter: { ...ALL_PUNCHES, ...filterFields },
+            now: NOW,
+          }),
+      );
 
-      expect(
-        new Set(planSteps.map(({ detail }) => detail.split(' ')[0])),
-      ).toEqual(new Set(['SEARCH']));
+      expect(new Set(planSteps.map((step) => step.split(' ')[0]))).toEqual(
+        new Set(['SEARCH']),
+      );
     },
   );
 });
