@@ -3,7 +3,7 @@ export class UserError extends Error {
   override name = 'UserError';
 }
 
-/** How SQLite, Android and iOS word a full disk. */
+/** Matches the disk-full error messages of SQLite, Android and iOS. */
 const STORAGE_FULL_PATTERN =
   /disk is full|ENOSPC|no space left|enough space|out of space/i;
 

@@ -11,7 +11,7 @@ export function createTaskQueue(): TaskQueue {
   };
 }
 
-/** Resolves after pending renders and input events have had a turn. */
+/** Resolves after pending renders and input events have been processed. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => {
     setTimeout(resolve, 0);

@@ -1,18 +1,15 @@
 import fc from 'fast-check';
 
-import {
-  ROUNDING_DIRECTIONS,
-  ROUNDING_UNITS_MIN,
-} from '@/domain/attendance/payRules';
 import { PUNCH_TYPES } from '@/domain/attendance/types';
 import { formatClockTime } from '@/domain/time/format';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
 
 import { buildPayRules } from './attendance';
+import { RULE_ARBITRARIES } from './payRuleArbitraries';
 
 const HISTORY_START_TIME = Date.parse('2027-01-01T00:00Z');
 
-/** Whole hours land on the 4, 16 and 24 h limits. */
+/** Whole hours produce gaps exactly at the 4, 16 and 24 h limits. */
 const gapMsArbitrary = fc.oneof(
   fc.integer({ max: 9 * HOUR_MS, min: 0 }),
   fc.integer({ max: 6, min: 0 }).map((hourCount) => hourCount * HOUR_MS),
@@ -44,6 +41,7 @@ const clockTimeArbitrary = fc
   .nat(1439)
   .map((minute) => formatClockTime(minute * MINUTE_MS, 0));
 
+/** Unlike `RULE_ARBITRARIES`, it includes break rules that the forms refuse. */
 export const payRulesArbitrary = fc
   .record({
     breakRule: fc.oneof(
@@ -59,8 +57,8 @@ export const payRulesArbitrary = fc
         windowStart: clockTimeArbitrary,
       }),
     ),
-    roundInDir: fc.constantFrom(...ROUNDING_DIRECTIONS),
-    roundOutDir: fc.constantFrom(...ROUNDING_DIRECTIONS),
-    roundUnitMin: fc.constantFrom(...ROUNDING_UNITS_MIN),
+    roundInDir: RULE_ARBITRARIES.roundInDir,
+    roundOutDir: RULE_ARBITRARIES.roundOutDir,
+    roundUnitMin: RULE_ARBITRARIES.roundUnitMin,
   })
   .map(buildPayRules);

@@ -1,7 +1,9 @@
+import type { LeaveRequest } from '@/domain/leave/leaveRequest';
 import type { LeaveGrant } from '@/domain/leave/types';
 import type { AppServices } from '@/services/appServices';
 
 import { insertLeaveGrant } from '@/data/leaveGrantRepository';
+import { insertLeaveTaken } from '@/data/leaveTakenRepository';
 
 export const GRANT_FOR_2027 = {
   days: 10,
@@ -20,4 +22,17 @@ export function seedGrant(
     employeeId,
     ...fields,
   });
+}
+
+/** Stores `leave` and a grant that it is charged to, without the checks of `takeLeave`. */
+export async function seedLeave(
+  services: AppServices,
+  employeeId: string,
+  leave: LeaveRequest,
+  grantFields: Partial<LeaveGrant> = {},
+) {
+  const grantId = await seedGrant(services, employeeId, grantFields);
+  await insertLeaveTaken(services.database, [
+    { ...leave, employeeId, grantId },
+  ]);
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/domain/time/units';
 
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** The app receives no touches from a share sheet, so it cannot tell use from abandonment. */
+/** The app receives no touches from a share sheet, so it cannot detect user activity there. */
 const SYSTEM_DIALOG_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Longer than any backup, but finite in case a mutation never settles. */

@@ -18,7 +18,7 @@ export interface PunchEvent {
 }
 
 export interface Punch extends PunchEvent {
-  /** Why the device clock was not trustworthy at `rawTime`. */
+  /** The change of the device clock that was detected at `rawTime`. */
   clockChange: ClockChange | null;
   deviceMode: DeviceMode;
   /** The reason of the latest correction. */

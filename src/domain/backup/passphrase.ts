@@ -8,7 +8,7 @@ export function normalizePassphrase(passphrase: string): string {
   return passphrase.normalize('NFC');
 }
 
-const limitedText = z
+const passphraseSchema = z
   .string()
   .overwrite(normalizePassphrase)
   .max(
@@ -17,16 +17,16 @@ const limitedText = z
   );
 
 export const existingPassphraseSchema = z.object({
-  passphrase: limitedText.min(1, 'Enter the passphrase of this backup.'),
+  passphrase: passphraseSchema.min(1, 'Enter the passphrase of this backup.'),
 });
 
 export const newPassphraseSchema = z
   .object({
-    passphrase: limitedText.refine(
+    passphrase: passphraseSchema.refine(
       (text) => [...text].length >= MIN_PASSPHRASE_LENGTH,
       `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
     ),
-    repeatedPassphrase: limitedText,
+    repeatedPassphrase: passphraseSchema,
   })
   .refine(
     ({ passphrase, repeatedPassphrase }) => passphrase === repeatedPassphrase,

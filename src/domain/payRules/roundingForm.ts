@@ -18,7 +18,7 @@ const MAX_WINDOW_HOURS = 12;
 const BREAK_LENGTH_MESSAGE = 'Enter the break in whole minutes, such as 30.';
 
 /** Only the fields of the selected `breakType` are validated. */
-const commonFields = z.object({
+const commonSchema = z.object({
   breakMin: z.string(),
   roundInDir: z.enum(ROUNDING_DIRECTIONS),
   roundOutDir: z.enum(ROUNDING_DIRECTIONS),
@@ -31,7 +31,7 @@ const commonFields = z.object({
   windowStart: z.iso.time({ precision: z.TimePrecision.Minute }),
 });
 
-const thresholdFields = commonFields
+const thresholdBreakSchema = commonSchema
   .extend({
     breakMin: createDecimalSchema(BREAK_LENGTH_MESSAGE).pipe(
       z.int(BREAK_LENGTH_MESSAGE).positive(BREAK_LENGTH_MESSAGE),
@@ -45,7 +45,7 @@ const thresholdFields = commonFields
     when: ({ issues }) => issues.length === 0,
   });
 
-const windowFields = commonFields
+const windowBreakSchema = commonSchema
   .extend({ breakType: z.literal('window') })
   .refine(
     (fields) => {
@@ -59,9 +59,9 @@ const windowFields = commonFields
   );
 
 const fieldsSchema = z.discriminatedUnion('breakType', [
-  commonFields.extend({ breakType: z.literal('none') }),
-  thresholdFields,
-  windowFields,
+  commonSchema.extend({ breakType: z.literal('none') }),
+  thresholdBreakSchema,
+  windowBreakSchema,
 ]);
 
 function buildBreakRule(

@@ -20,7 +20,7 @@ const MAX_FACE_ASPECT_CHANGE = 0.08;
 const MIN_FACE_ASPECT_RATIO = 0.8;
 const MAX_PITCH_CHANGE_DEG = 6;
 
-function isSteady(from: Face, to: Face): boolean {
+function isPoseStable(from: Face, to: Face): boolean {
   const aspectChange = to.pose.faceAspectRatio / from.pose.faceAspectRatio - 1;
   return (
     Math.abs(aspectChange) < MAX_FACE_ASPECT_CHANGE &&
@@ -62,7 +62,7 @@ export function createBlinkDetector(): EvidenceDetector {
     if (
       lastOpen !== null &&
       (timeMs - lastOpen.timeMs > MAX_BLINK_DURATION_MS ||
-        !isSteady(lastOpen.face, face))
+        !isPoseStable(lastOpen.face, face))
     ) {
       openPoses = [];
       closedFace = null;

@@ -86,10 +86,10 @@ export function findMatch(
   if (nearest === null || nearest.matchScore < matchThreshold) {
     return null;
   }
-  const leadingScores = scores.filter(
+  const scoresWithinMargin = scores.filter(
     (score) => score > nearest.matchScore - MIN_MATCH_MARGIN,
   );
-  return leadingScores.length === 1 ? nearest : null;
+  return scoresWithinMargin.length === 1 ? nearest : null;
 }
 
 /**

@@ -62,7 +62,7 @@ export async function changeAdminPin(
   await updateAdminCredentials(database, await hashPin(crypto, newPin));
 }
 
-/** Replaces the PIN and revokes the used recovery code in one statement, and then lifts the PIN lockout. */
+/** Replaces the PIN and revokes the used recovery code in one statement, and then clears the PIN lockout. */
 export async function resetAdminPin(
   { crypto, database, lockoutTracker }: AccessServices,
   newPin: string,

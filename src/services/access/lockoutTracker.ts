@@ -56,7 +56,7 @@ export async function loadLockoutTracker(
     const unlockTime = clock.getMonotonicTime() + lockMs;
     const lockedUntil = lockMs > 0 ? clock.getTime() + lockMs : null;
     states.set(subject, { failureCount, unlockTime });
-    // A full disk must neither lift the limit nor keep the administrator from their data.
+    // A full disk must neither disable the rate limit nor reject a correct PIN.
     await saveLockout(database, { failureCount, lockedUntil, subject }).catch(
       () => undefined,
     );

@@ -25,7 +25,7 @@ import { yieldToEventLoop } from '@/utils/scheduling';
 import { BackupError } from './backupError';
 import { scanBackup } from './openBackup';
 
-/** The part of the progress bar that storing takes. Rebuilding the flag index takes the rest. */
+/** The progress fraction at which all records are stored. The remainder covers the flag index. */
 const STORE_PROGRESS_FRACTION = 0.7;
 
 const CONSTRAINT_ERROR_PATTERN = /[A-Z ]+constraint failed.*/;

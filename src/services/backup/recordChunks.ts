@@ -7,7 +7,7 @@ import { BACKUP_TABLES, RECORD_SCHEMAS } from '@/domain/backup/records';
 
 import { BackupError } from './backupError';
 
-/** The value of the last chunk. Without it, a file cut between two chunks would look complete. */
+/** The value of the last chunk. Without it, a file truncated between two chunks would look complete. */
 export const END_MARKER = 'end';
 
 const recordChunkSchema = z.object({

@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
 /** Smaller changes are drift and network time corrections. */
 export const JUMP_TOLERANCE_MS = 2 * MINUTE_MS;
 
-/** A changed clock is trusted once it has held for this long. */
+/** A changed clock is trusted once it has been stable for this long. */
 export const TRUST_DELAY_MS = HOUR_MS;
 
 export interface ClockMonitor {
@@ -15,8 +15,8 @@ export interface ClockMonitor {
 
 export function createClockMonitor(clock: Clock): ClockMonitor {
   const getSkewMs = () => clock.getTime() - clock.getMonotonicTime();
-  const hasSkew = (skewMs: number) =>
-    Math.abs(getSkewMs() - skewMs) <= JUMP_TOLERANCE_MS;
+  const isSkewWithinTolerance = (expectedSkewMs: number) =>
+    Math.abs(getSkewMs() - expectedSkewMs) <= JUMP_TOLERANCE_MS;
 
   let trustedSkewMs = getSkewMs();
   let jump: { detectedAt: number; skewMs: number } | null = null;
@@ -24,8 +24,8 @@ export function createClockMonitor(clock: Clock): ClockMonitor {
   return {
     detectJump() {
       const monotonicTime = clock.getMonotonicTime();
-      if (!hasSkew(trustedSkewMs)) {
-        if (jump === null || !hasSkew(jump.skewMs)) {
+      if (!isSkewWithinTolerance(trustedSkewMs)) {
+        if (jump === null || !isSkewWithinTolerance(jump.skewMs)) {
           jump = { detectedAt: monotonicTime, skewMs: getSkewMs() };
         }
         if (monotonicTime - jump.detectedAt < TRUST_DELAY_MS) {

@@ -14,7 +14,7 @@ const PIN_PATTERN = new RegExp(
   `^[0-9]{${MIN_EMPLOYEE_PIN_LENGTH},${MAX_PIN_LENGTH}}$`,
 );
 
-/** Sets or replaces the PIN, and lifts the employee's lockout. */
+/** Sets or replaces the PIN, and clears the employee's lockout. */
 export async function setEmployeePin(
   { crypto, database, lockoutTracker }: Services,
   employeeId: string,
@@ -29,7 +29,7 @@ export async function setEmployeePin(
   await lockoutTracker.clearFailures(`employee:${employeeId}`);
 }
 
-/** Removes the PIN, and lifts the employee's lockout. */
+/** Removes the PIN, and clears the employee's lockout. */
 export async function removeEmployeePin(
   { database, lockoutTracker }: Services,
   employeeId: string,

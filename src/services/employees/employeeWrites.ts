@@ -19,13 +19,13 @@ type Services = Pick<AppServices, 'clock' | 'database'>;
 
 export class CodeConflictError extends UserError {}
 
-async function assertCodeIsFree(
+async function assertCodeIsUnique(
   executor: SqlExecutor,
   code: string,
-  exemptEmployeeId?: string,
+  excludedEmployeeId?: string,
 ): Promise<void> {
   const holder = await findEmployeeByCode(executor, code);
-  if (holder && holder.id !== exemptEmployeeId) {
+  if (holder && holder.id !== excludedEmployeeId) {
     throw new CodeConflictError(describeCodeConflict(holder));
   }
 }
@@ -46,7 +46,7 @@ export function addEmployee(
   fields: EmployeeFields,
 ): Promise<string> {
   return database.runTransaction(async (transaction) => {
-    await assertCodeIsFree(transaction, fields.code);
+    await assertCodeIsUnique(transaction, fields.code);
     return insertEmployee(transaction, {
       ...fields,
       createdAt: clock.getTime(),
@@ -60,7 +60,7 @@ export function editEmployee(
   fields: EmployeeFields,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await assertCodeIsFree(transaction, fields.code, employeeId);
+    await assertCodeIsUnique(transaction, fields.code, employeeId);
     await updateEmployee(transaction, employeeId, fields);
   });
 }

@@ -9,9 +9,9 @@ import {
 } from '@/services/clock/clockMonitor';
 
 /**
- * Resolves why the clock is not trustworthy at `rawTime`, or null. Punches are
+ * Resolves the clock change that affects `rawTime`, or null. Punches are
  * compared in the order they were stored, so one with a wrong future date stops
- * counting once the corrected clock has held for `TRUST_DELAY_MS`.
+ * counting once the corrected clock has been stable for `TRUST_DELAY_MS`.
  */
 export async function detectClockChange(
   executor: SqlExecutor,

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { parseRoster } from '../parseRoster';
 
-const RUN_OPTIONS = { numRuns: 300, seed: 47 };
+const PROPERTY_OPTIONS = { numRuns: 300, seed: 47 };
 
 const nameArbitrary = fc
   .array(
@@ -55,26 +55,26 @@ it('reads the same people from every form of a file', () => {
         rows: people.map(({ code, name }) => ({ code, name })),
       });
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
-it('reports the line on which a faulty row starts', () => {
+it('reports the line on which an invalid row starts', () => {
   fc.assert(
     fc.property(peopleArbitrary, formArbitrary, (people, form) => {
       const text = writeRoster(
-        [...people, { code: 'FAULTY', name: '', notes: '' }],
+        [...people, { code: 'INVALID', name: '', notes: '' }],
         form,
       );
       const expectedLine =
-        text.split(/\r\n|\r|\n/).findIndex((line) => line.includes('FAULTY')) +
+        text.split(/\r\n|\r|\n/).findIndex((line) => line.includes('INVALID')) +
         1;
 
       expect(parseRoster(text).errors.map(({ line }) => line)).toEqual([
         expectedLine,
       ]);
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -88,11 +88,11 @@ it('gives a row or an error for every line that has a value', () => {
 
       expect(rows.length + errors.length).toBe(lines.length);
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });
 
-it('answers any text with a row or an error', () => {
+it('returns a row or an error for any text', () => {
   const fragmentArbitrary = fc.oneof(
     fc.constantFrom(
       'Code,Name,Leave,Expiry\n',
@@ -112,6 +112,6 @@ it('answers any text with a row or an error', () => {
 
       expect(rows.length + errors.length).toBeGreaterThan(0);
     }),
-    RUN_OPTIONS,
+    PROPERTY_OPTIONS,
   );
 });

@@ -62,7 +62,7 @@ describe('an unreadable file', () => {
       2,
       /quote.*Lalo/,
     ],
-  ])('is refused for %s', (_fault, text, line, messagePattern) => {
+  ])('is refused for %s', (_description, text, line, messagePattern) => {
     expect(parseRoster(text)).toEqual({
       errors: [buildError(line, messagePattern)],
       rows: [],
@@ -102,7 +102,7 @@ describe('an unreadable file', () => {
   );
 });
 
-describe('a faulty row', () => {
+describe('an invalid row', () => {
   it.each([
     ['no code', ',Amara,Bar', /Amara, Bar.*no code/],
     ['no name', '47,,Bar', /47, Bar.*no name/],
@@ -133,7 +133,7 @@ describe('a faulty row', () => {
       '47,"Amara,Bar\n48,Lucía",Bar',
       /runs into the next row/,
     ],
-  ])('is the only one left out for %s', (_fault, row, messagePattern) => {
+  ])('is the only one left out for %s', (_description, row, messagePattern) => {
     expect(
       parseRoster(`Code,Name,Team\nE1,Tom,Bar\n${row}\nE2,Hana,Bar`),
     ).toEqual({

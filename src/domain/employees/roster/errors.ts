@@ -5,7 +5,7 @@ const MAX_QUOTED_LENGTH = 60;
 export const UTF8_ADVICE =
   'In your spreadsheet, choose Save As and “CSV UTF-8”, or copy the cells and paste them here.';
 
-/** A fault that makes the whole roster unreadable, unlike a fault in one row. */
+/** An error that makes the whole roster unreadable, unlike an error in one row. */
 export class RosterFileError extends UserError {
   readonly line: number | null;
 

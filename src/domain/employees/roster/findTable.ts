@@ -58,10 +58,10 @@ function findHeader(text: string) {
   const errorLines = tables.flatMap(
     ({ quoteErrorLine }) => quoteErrorLine ?? [],
   );
-  const isQuoteAtFault =
+  const hasQuoteError =
     errorLines.length === tables.length ||
     (errorLines.length > 0 && hasUnpairedQuote);
-  throw isQuoteAtFault
+  throw hasQuoteError
     ? createQuoteError(text, Math.max(...errorLines))
     : createMissingHeaderError(text);
 }

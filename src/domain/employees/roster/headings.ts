@@ -6,7 +6,7 @@ const NUMBER = '(number|num|no|nr)';
 const IDENTIFIER = `(code|id|id${NUMBER}|ref|reference|${NUMBER})`;
 const LEAVE = '(annual|paid)?(leave|holiday|vacation|pto|timeoff)s?';
 
-/** The spellings of each field's heading after `normalizeHeading`, from the most to the least certain. */
+/** The spellings of each field's heading after `normalizeHeading`, in descending priority. */
 const HEADING_PATTERNS = {
   code: [
     `${PERSON}code`,
@@ -50,20 +50,20 @@ const FIELD_PATTERNS = Object.entries(HEADING_PATTERNS).flatMap(
     })),
 );
 
-/** A remark such as `(required)`. One that names hours stays, so that hours are never read as days. */
-const REMARK_PATTERN = /\((?![^()]*\bh(ou)?r?s?\b)[^()]*\)/g;
+/** An annotation such as `(required)`. One that names hours stays, so that hours are never read as days. */
+const ANNOTATION_PATTERN = /\((?![^()]*\bh(ou)?r?s?\b)[^()]*\)/g;
 
 /** Returns `employeenumber` for `Employee #` and for `EMPLOYEE_NUMBER (required)`. */
 function normalizeHeading(heading: string): string {
   return heading
     .normalize('NFKC')
     .toLowerCase()
-    .replaceAll(REMARK_PATTERN, '')
+    .replaceAll(ANNOTATION_PATTERN, '')
     .replace(/(\w) ?#/, '$1number')
     .replaceAll(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Returns the field that `heading` names. A lower `rank` is more certain. */
+/** Returns the field that `heading` names. A lower `rank` has higher priority. */
 export function matchHeading(
   heading: string,
 ): { field: RosterField; rank: number } | undefined {

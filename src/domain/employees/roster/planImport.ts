@@ -34,7 +34,7 @@ function findRefusalReason(
   return null;
 }
 
-/** Sorts the rows of `roster` into new, existing and faulty. `employees` includes the deleted ones. */
+/** Partitions the rows of `roster` into new, existing and invalid. `employees` includes the deleted ones. */
 export function planImport(
   roster: Roster,
   employees: Employee[],

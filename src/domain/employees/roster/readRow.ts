@@ -111,7 +111,7 @@ function readLeave(
   return { days, expiresOn: parseRosterDate(expiryText, dateOrder) };
 }
 
-/** Throws a `UserError` for the first faulty value of `record`. */
+/** Throws a `UserError` for the first invalid value of `record`. */
 export function readRow(
   record: CsvRecord,
   columns: RosterColumns,

@@ -30,7 +30,7 @@ function hasValues({ records }: RosterTable, columnIndex: number): boolean {
   return records.some((record) => getCell(record, columnIndex) !== '');
 }
 
-/** Returns the index of the most certain column for `field`, preferring one that has values. */
+/** Returns the index of the highest-priority column for `field`, preferring one that has values. */
 function findColumn(table: RosterTable, field: RosterField): number | null {
   const { header, records } = table;
   const matches = header.cells.flatMap((heading, index) => {
@@ -75,7 +75,7 @@ function dropRepeatedPart(
   return fullNameIndex === undefined ? columnIndexes : [fullNameIndex];
 }
 
-/** Returns the most certain source of a whole name, preferring one that has values. */
+/** Returns the highest-priority source of a whole name, preferring one that has values. */
 function findNameColumns(table: RosterTable): number[] | undefined {
   const name = findColumn(table, 'name');
   const firstName = findColumn(table, 'firstName');

@@ -12,7 +12,7 @@ export interface RosterEntry {
 }
 
 export interface RosterError {
-  /** Null when no single line is at fault. */
+  /** Null when the error applies to the whole text. */
   line: number | null;
   /** For the user: the value and how to fix it. */
   message: string;

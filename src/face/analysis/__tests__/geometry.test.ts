@@ -10,7 +10,7 @@ import {
   mapCropPoint,
 } from '../geometry';
 
-const SEED = { seed: 7 };
+const PROPERTY_OPTIONS = { seed: 7 };
 const UNIT_SQUARE: Quad = [
   { x: 0, y: 0 },
   { x: 1, y: 0 },
@@ -18,14 +18,17 @@ const UNIT_SQUARE: Quad = [
   { x: 0, y: 1 },
 ];
 
-const generateNumber = (min: number, max: number) =>
+const createNumberArbitrary = (min: number, max: number) =>
   fc.double({ max, min, noNaN: true });
-const generatePoint = (min: number, max: number) =>
-  fc.record({ x: generateNumber(min, max), y: generateNumber(min, max) });
+const createPointArbitrary = (min: number, max: number) =>
+  fc.record({
+    x: createNumberArbitrary(min, max),
+    y: createNumberArbitrary(min, max),
+  });
 const cropArbitrary = fc.record({
-  angleRad: generateNumber(-3, 3),
-  center: generatePoint(0, 1000),
-  size: generateNumber(10, 1000),
+  angleRad: createNumberArbitrary(-3, 3),
+  center: createPointArbitrary(0, 1000),
+  size: createNumberArbitrary(10, 1000),
 });
 
 describe('fitCrop', () => {
@@ -40,7 +43,7 @@ describe('fitCrop', () => {
         expect(computeMovement(fittedCrop, crop)).toBeCloseTo(0, 6);
         expect(fittedCrop.angleRad).toBeCloseTo(crop.angleRad, 6);
       }),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 });
@@ -50,8 +53,8 @@ describe('mapByHomography', () => {
     fc.assert(
       fc.property(
         cropArbitrary,
-        generatePoint(-0.3, 0.3),
-        generatePoint(0, 1),
+        createPointArbitrary(-0.3, 0.3),
+        createPointArbitrary(0, 1),
         (crop, tilt, point) => {
           const projectPoint = ({ x, y }: Point) => {
             const depth = 1 + tilt.x * x + tilt.y * y;
@@ -67,7 +70,7 @@ describe('mapByHomography', () => {
           expect(computeDistance(restoredPoint, point)).toBeCloseTo(0, 6);
         },
       ),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 });

@@ -15,7 +15,7 @@ import {
 } from '../gallery';
 import { concatenateVectors, normalizeVector } from '../vectors';
 
-const SEED = { seed: 7 };
+const PROPERTY_OPTIONS = { seed: 7 };
 const GALLERY = buildGalleryOf({
   alice: buildVector(1),
   bob: getIdentityVector('bob'),
@@ -37,7 +37,7 @@ describe('buildGallery', () => {
           4,
         );
       }),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 
@@ -91,7 +91,7 @@ describe('findMatch', () => {
           );
         },
       ),
-      SEED,
+      PROPERTY_OPTIONS,
     );
   });
 

@@ -156,13 +156,21 @@ describe('confirmMatch', () => {
     expect(await confirmMatch()).toBeNull();
   });
 
-  it('waits until a face that is turned away faces the camera', async () => {
+  it('refuses while the face is turned away', async () => {
     const { confirmMatch, playClip } = await recognizeAlice();
 
     await playClip([{ ...ALICE, yawDeg: 50 }]);
+
     expect(await confirmMatch()).toBeNull();
+  });
+
+  it('resolves the employee on a retry after they turn back', async () => {
+    const { confirmMatch, playClip } = await recognizeAlice();
+    await playClip([{ ...ALICE, yawDeg: 50 }]);
+    await confirmMatch();
 
     await playClip([ALICE]);
+
     expect(await confirmMatch()).toMatchObject({ employeeId: 'alice' });
   });
 

@@ -17,7 +17,7 @@ const EXCLUDED_TABLES = [
   'adminCredentials',
   // Rebuilt on import.
   'flagIndex',
-  // Failed tries belong to the device.
+  // Failed attempts belong to the device.
   'lockouts',
 ];
 

@@ -4,7 +4,7 @@ import {
   createPopulatedKiosk,
   unlockBackupBytes,
 } from '@test/builders/backup';
-import { limitDiskSpace } from '@test/faults/fullDisk';
+import { limitDiskSpace, MULTI_PAGE_TEXT } from '@test/faults/fullDisk';
 import {
   dumpDatabase,
   listAtomicityViolations,
@@ -17,9 +17,9 @@ let target;
 
 beforeAll(async () => {
   const source = await createPopulatedKiosk();
-  // The reason is longer than a database page, so the import needs new pages.
+
   await insertRows(source.database, 'punchCorrections', [
-    { action: 'edit', correctedAt: 0, punchId: 1, reason: 'x'.repeat(20_000) },
+    { action: 'edit', correctedAt: 0, punchId: 1, reason: MULTI_PAGE_TEXT },
   ]);
   backup = await unlockBackupBytes(source, await createBackupBytes(source));
 });

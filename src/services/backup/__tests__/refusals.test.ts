@@ -80,9 +80,13 @@ it.each([
     () => replaceUint32(ITERATION_COUNT_OFFSET, 5_000_001),
     'key rounds',
   ],
-  ['a file cut within a chunk', () => bytes.subarray(0, 1000), 'incomplete'],
   [
-    'a file cut between chunks',
+    'a file truncated within a chunk',
+    () => bytes.subarray(0, 1000),
+    'incomplete',
+  ],
+  [
+    'a file truncated between chunks',
     () => Buffer.concat(splitBackup(bytes).slice(0, -1)),
     'incomplete',
   ],

@@ -2,6 +2,8 @@ import { getAdminCredentials } from '@/data/adminCredentialsRepository';
 import { countRecords } from '@/data/backupRepository';
 import { insertRows } from '@/data/sql';
 import { HOUR_MS } from '@/domain/time/units';
+import { generateWorkplace } from '@dev/seed/generateWorkplace';
+import { seedWorkplace } from '@dev/seed/seedWorkplace';
 import {
   BACKED_UP_EMPLOYEE,
   createBackupBytes,
@@ -37,6 +39,21 @@ it('replaces the data of a device with another face key by identical data', asyn
   expect(target.keyStore.key).not.toEqual(source.keyStore.key);
   expect(await dumpPortableData(target)).toEqual(
     await dumpPortableData(source),
+  );
+});
+
+it('restores a workplace that has every kind of flag and correction', async () => {
+  const workplace = await createFreshDevice();
+  await seedWorkplace(workplace, {
+    ...generateWorkplace(workplace.clock, 25, 30),
+    settings: { lastBackupAt: workplace.clock.getTime() },
+  });
+  const target = await createKiosk();
+
+  await importBackupBytes(target, await createBackupBytes(workplace));
+
+  expect(await dumpPortableData(target)).toEqual(
+    await dumpPortableData(workplace),
   );
 });
 

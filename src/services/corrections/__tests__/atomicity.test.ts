@@ -1,6 +1,6 @@
 import { findWorkDay } from '@/services/attendance/findWorkDay';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
-import { limitDiskSpace } from '@test/faults/fullDisk';
+import { limitDiskSpace, MULTI_PAGE_TEXT } from '@test/faults/fullDisk';
 import {
   dumpDatabase,
   listAtomicityViolations,
@@ -9,9 +9,6 @@ import {
 import { checkDay, uncheckDay } from '../checkDay';
 import { addPunch, editPunch, voidPunch } from '../correctPunch';
 import { overrideBreak } from '../overrideBreak';
-
-/** A row that holds this text does not fit in the free space of an existing page. */
-const MULTI_PAGE_TEXT = 'x'.repeat(10_000);
 
 const FIELDS = {
   breakMin: 0,

@@ -3,6 +3,7 @@ import { getPunch, updatePunch } from '@/data/punchRepository';
 import { findWorkDay } from '@/services/attendance/findWorkDay';
 import { parsePunches } from '@test/builders/attendance';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
+import { listAllPunches } from '@test/punch/punches';
 
 import { addPunch, editPunch, voidPunch } from '../correctPunch';
 import { previewPunch } from '../previewPunch';
@@ -92,9 +93,7 @@ describe('addPunch', () => {
       addPunch(kiosk, fields),
     ]);
 
-    expect(await kiosk.database.execute('SELECT id FROM punches')).toHaveLength(
-      1,
-    );
+    expect(await listAllPunches(kiosk)).toHaveLength(1);
   });
 
   it('uses the offset of an in that was recorded in another zone', async () => {

@@ -1,12 +1,12 @@
-import { insertLeaveTaken } from '@/data/leaveTakenRepository';
 import { updateSettings } from '@/data/settingsRepository';
 import { DAY_MS } from '@/domain/time/units';
-import { storeFaceCapture } from '@/services/face/enrolFace';
-import { getTemplateVectors } from '@dev/simulation/identityVectors';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
-import { seedGrant } from '@test/builders/leave';
+import { seedGrant, seedLeave } from '@test/builders/leave';
+import { seedEnrolledEmployee } from '@test/punch/seedFace';
 
 import { loadDashboard } from '../loadDashboard';
+
+const TODAY = '2027-01-12';
 
 let kiosk;
 
@@ -15,22 +15,7 @@ beforeEach(async () => {
   await seedEmployee(kiosk, { id: 'a', name: 'Hana Sato', qrToken: 'token' });
 });
 
-async function seedLeave(days, grantFields = {}) {
-  const grantId = await seedGrant(kiosk, 'a', grantFields);
-  await insertLeaveTaken(kiosk.database, [
-    { date: '2027-01-12', days, employeeId: 'a', grantId },
-  ]);
-}
-
-async function seedColleagueWithFace() {
-  const { id } = await seedEmployee(kiosk);
-  await storeFaceCapture(kiosk, kiosk.database, id, {
-    consentAt: 0,
-    vectors: getTemplateVectors(id),
-  });
-}
-
-async function listOccupiedGroups() {
+async function listEntryGroups() {
   const { todayBoard } = await loadDashboard(kiosk);
   return Object.entries(todayBoard).flatMap(([group, entries]) =>
     entries.map(() => group),
@@ -68,11 +53,11 @@ describe('the Today board', () => {
     'puts an employee with %s only in "%s"',
     async (_name, expectedGroup, punches, leaveDays) => {
       if (leaveDays > 0) {
-        await seedLeave(leaveDays);
+        await seedLeave(kiosk, 'a', { date: TODAY, days: leaveDays });
       }
       await seedPunches(kiosk, 'a', ...punches);
 
-      expect(await listOccupiedGroups()).toEqual([expectedGroup]);
+      expect(await listEntryGroups()).toEqual([expectedGroup]);
     },
   );
 
@@ -80,7 +65,7 @@ describe('the Today board', () => {
     await seedEmployee(kiosk, { active: false });
     await seedEmployee(kiosk, { deletedAt: 1 });
 
-    expect(await listOccupiedGroups()).toHaveLength(1);
+    expect(await listEntryGroups()).toHaveLength(1);
   });
 });
 
@@ -114,7 +99,7 @@ describe('flagged days', () => {
   });
 });
 
-describe('ways to punch', () => {
+describe('punch methods', () => {
   it('lists an active employee without face, card or PIN', async () => {
     const { id } = await seedEmployee(kiosk);
     await seedEmployee(kiosk, { active: false });
@@ -143,7 +128,7 @@ describe('ways to punch', () => {
   });
 
   it('lists a missing face once a colleague is enrolled', async () => {
-    await seedColleagueWithFace();
+    await seedEnrolledEmployee(kiosk, 'Ben');
 
     expect(await loadDashboard(kiosk)).toMatchObject({
       employeesWithoutFace: [{ id: 'a' }],
@@ -151,7 +136,7 @@ describe('ways to punch', () => {
   });
 
   it('reports a lost face key in place of the missing faces', async () => {
-    await seedColleagueWithFace();
+    await seedEnrolledEmployee(kiosk, 'Ben');
     kiosk.keyStore.key = null;
 
     expect(await loadDashboard(kiosk)).toMatchObject({
@@ -176,7 +161,12 @@ describe('expiring leave', () => {
   });
 
   it('omits a grant that is used up', async () => {
-    await seedLeave(1, { days: 1, expiresOn: '2027-01-31' });
+    await seedLeave(
+      kiosk,
+      'a',
+      { date: TODAY, days: 1 },
+      { days: 1, expiresOn: '2027-01-31' },
+    );
 
     expect(await loadDashboard(kiosk)).toMatchObject({ expiringLeave: [] });
   });

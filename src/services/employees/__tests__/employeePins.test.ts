@@ -43,7 +43,7 @@ describe('setEmployeePin', () => {
     );
   });
 
-  it('lifts the lockout of that employee only', async () => {
+  it('clears the lockout of that employee only', async () => {
     const colleague = await seedEmployee(kiosk);
     await lockPinEntry(employeeId);
     await lockPinEntry(colleague.id);
@@ -58,7 +58,7 @@ describe('setEmployeePin', () => {
 });
 
 describe('removeEmployeePin', () => {
-  it('makes the old PIN wrong', async () => {
+  it('revokes the old PIN', async () => {
     await setEmployeePin(kiosk, employeeId, '0070');
 
     await removeEmployeePin(kiosk, employeeId);
@@ -66,7 +66,7 @@ describe('removeEmployeePin', () => {
     expect(await getPinStatus('0070')).toBe('rejected');
   });
 
-  it('lifts the lockout', async () => {
+  it('clears the lockout', async () => {
     await lockPinEntry(employeeId);
 
     await removeEmployeePin(kiosk, employeeId);

@@ -1,16 +1,17 @@
 import { getEmployee, listEmployees } from '@/data/employeeRepository';
+import { listFaceTemplateRows } from '@/data/faceTemplateRepository';
 import { insertLeaveTaken } from '@/data/leaveTakenRepository';
 import { updateSettings } from '@/data/settingsRepository';
 import { loadEmployeeWorkDays } from '@/services/attendance/loadWorkDays';
 import { enrolFace } from '@/services/face/enrolFace';
 import { loadGrantUsages } from '@/services/leave/loadGrantUsages';
-import { getTemplateVectors } from '@dev/simulation/identityVectors';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
 import { seedGrant } from '@test/builders/leave';
 import {
   dumpDatabase,
   listAtomicityViolations,
 } from '@test/faults/statementFailures';
+import { buildFaceCapture } from '@test/punch/seedFace';
 
 import {
   addEmployee,
@@ -34,10 +35,7 @@ beforeEach(async () => {
     qrToken: 'token',
   });
   employeeId = employee.id;
-  await enrolFace(kiosk, employeeId, {
-    consentAt: 0,
-    vectors: getTemplateVectors(AMARA.name),
-  });
+  await enrolFace(kiosk, employeeId, buildFaceCapture(AMARA.name));
 });
 
 describe('codes', () => {
@@ -77,6 +75,17 @@ describe('deleting an employee who has punches', () => {
       pinSalt: null,
       qrToken: null,
     });
+  });
+
+  it('overwrites their face template in the database file', async () => {
+    const [{ vectors: ciphertext }] = await listFaceTemplateRows(
+      kiosk.database,
+    );
+
+    await deleteEmployee(kiosk, employeeId);
+
+    const fileBytes = Buffer.from(kiosk.sqlite.export());
+    expect(fileBytes.includes(ciphertext.subarray(0, 16))).toBe(false);
   });
 
   it('removes them from the list', async () => {

@@ -2,6 +2,7 @@ import { listLeaveTaken } from '@/data/leaveTakenRepository';
 import { ALL_DATES, listDates } from '@/domain/time/dates';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
 import { seedGrant } from '@test/builders/leave';
+import { limitDiskSpace, MULTI_PAGE_TEXT } from '@test/faults/fullDisk';
 import { listAtomicityViolations } from '@test/faults/statementFailures';
 
 import { cancelLeave, takeLeave } from '../bookings';
@@ -178,4 +179,13 @@ it('books leave atomically', async () => {
       takeLeave(services, employeeId, { date: MONDAY, days: 1 }),
     ),
   ).toEqual([]);
+});
+
+it('books nothing on a full disk', async () => {
+  await addGrant({ id: MULTI_PAGE_TEXT });
+  limitDiskSpace(kiosk.sqlite);
+
+  await expect(bookLeave(MONDAY)).rejects.toThrow('disk is full');
+
+  expect(await listCharges()).toEqual([]);
 });

@@ -1,10 +1,9 @@
-import { insertLeaveTaken } from '@/data/leaveTakenRepository';
 import { listPayRules } from '@/data/payRulesRepository';
 import { ALL_DATES } from '@/domain/time/dates';
 import { loadEmployeeWorkDays } from '@/services/attendance/loadWorkDays';
 import { buildPayRules } from '@test/builders/attendance';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
-import { seedGrant } from '@test/builders/leave';
+import { seedLeave } from '@test/builders/leave';
 import { listAtomicityViolations } from '@test/faults/statementFailures';
 
 import { changePayRules } from '../changePayRules';
@@ -30,11 +29,8 @@ function seedShift(date: string, inTime = '08:53', outTime = '18:07') {
   );
 }
 
-async function seedHalfDayLeave(date: string) {
-  const grantId = await seedGrant(kiosk, employeeId);
-  await insertLeaveTaken(kiosk.database, [
-    { date, days: 0.5, employeeId, grantId },
-  ]);
+function seedHalfDayLeave(date: string) {
+  return seedLeave(kiosk, employeeId, { date, days: 0.5 });
 }
 
 function changeFromTuesday(values: object, services = kiosk) {

@@ -32,18 +32,27 @@ it('rejects an empty PIN for an employee who has none', async () => {
   });
 });
 
-it('locks only the employee whose PIN was guessed', async () => {
-  const amara = await seedEmployeeWithPin('1111');
-  const ben = await seedEmployeeWithPin('2222');
+describe('after 5 wrong PINs', () => {
+  let amara;
 
-  for (let index = 0; index < 5; index++) {
-    await verifyEmployeePin(kiosk, amara, '9999');
-  }
-
-  expect(await verifyEmployeePin(kiosk, amara, '1111')).toEqual({
-    status: 'locked',
+  beforeEach(async () => {
+    amara = await seedEmployeeWithPin('1111');
+    for (let index = 0; index < 5; index++) {
+      await verifyEmployeePin(kiosk, amara, '9999');
+    }
   });
-  expect(await verifyEmployeePin(kiosk, ben, '2222')).toEqual({
-    status: 'accepted',
+
+  it('refuses the correct PIN', async () => {
+    expect(await verifyEmployeePin(kiosk, amara, '1111')).toEqual({
+      status: 'locked',
+    });
+  });
+
+  it('accepts the PIN of another employee', async () => {
+    const ben = await seedEmployeeWithPin('2222');
+
+    expect(await verifyEmployeePin(kiosk, ben, '2222')).toEqual({
+      status: 'accepted',
+    });
   });
 });

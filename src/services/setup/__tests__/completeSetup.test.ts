@@ -9,12 +9,12 @@ import {
   verifyRecoveryCode,
 } from '@/services/access/adminCredentials';
 import { loadGallery } from '@/services/face/loadGallery';
-import { getTemplateVectors } from '@dev/simulation/identityVectors';
 import { createFreshDevice } from '@test/builders/device';
 import {
   dumpDatabase,
   listAtomicityViolations,
 } from '@test/faults/statementFailures';
+import { buildFaceCapture } from '@test/punch/seedFace';
 
 import { completeSetup } from '../completeSetup';
 
@@ -29,7 +29,7 @@ const PERSONAL_INPUT = {
   ...KIOSK_INPUT,
   owner: {
     code: '0042',
-    faceCapture: { consentAt: 0, vectors: getTemplateVectors('amara') },
+    faceCapture: buildFaceCapture('amara'),
     name: 'Amara Okafor',
     pin: '564738',
   },

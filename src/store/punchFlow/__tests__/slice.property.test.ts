@@ -7,7 +7,7 @@ import { punchFlowActions as actions, punchFlowSlice } from '../slice';
 import { LIVENESS_TIMEOUT_MS, RECOGNITION_TIMEOUT_MS } from '../timeouts';
 
 const PEOPLE = ['amara', 'ben'];
-const PARAMETERS = { numRuns: 300, seed: 1 };
+const PROPERTY_OPTIONS = { numRuns: 300, seed: 1 };
 
 const personArbitrary = fc.constantFrom(...PEOPLE);
 
@@ -95,7 +95,7 @@ function listSaves(events) {
 }
 
 it('generates sequences that reach a save', () => {
-  const saves = fc.sample(eventsArbitrary, PARAMETERS).flatMap(listSaves);
+  const saves = fc.sample(eventsArbitrary, PROPERTY_OPTIONS).flatMap(listSaves);
 
   expect(saves.length).toBeGreaterThan(100);
 });
@@ -110,7 +110,7 @@ it('saves only the type and the person of the latest tap', () => {
         });
       }
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -121,7 +121,7 @@ it('saves each tap at most once', () => {
 
       expect(new Set(taps).size).toBe(taps.length);
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -134,6 +134,6 @@ it('never saves an expired tap', () => {
         );
       }
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });

@@ -1,10 +1,10 @@
 import { NO_FACE_STATE } from '@/face/recognition/recognitionSession';
+import { FRAME_INTERVAL_MS } from '@test/face/scenes';
 import { buildPunchRequest } from '@test/punch/punches';
 
 import { selectChosenType } from '../selectors';
 import { punchFlowActions as actions, punchFlowSlice } from '../slice';
 
-const FRAME_INTERVAL_MS = 100;
 const UNMATCHED_FACE = { ...NO_FACE_STATE, hint: null, trackId: 1 };
 const AMARA_PHOTO = { ...UNMATCHED_FACE, employeeId: 'amara' };
 const AMARA = { ...AMARA_PHOTO, isLive: true };
