@@ -18,6 +18,7 @@ export * from './LockoutMessage';
 export * from './Notice';
 export * from './PassphraseField';
 export * from './PeriodStepper';
+export * from './PickerField';
 export * from './PinDots';
 export * from './ScreenHeader';
 export * from './SearchField';

@@ -1,5 +1,6 @@
 export * from './CameraLayout';
 export * from './CameraSurface';
+export * from './QueryScreen';
 export * from './RecoveryCodeLayout';
 export * from './RuleFormLayout';
 export * from './RuleFormScreen';

@@ -13,7 +13,7 @@ import { exportBackup } from '@/services/backup/exportBackup';
 export function useBackupExport() {
   const services = useServices();
   const [backup, setBackup] = useState<BackupExport | null>(null);
-  const recordBackupTime = useMutation({
+  const backupTimeMutation = useMutation({
     meta: { hasInlineError: true },
     mutationFn: (lastBackupAt: number) =>
       updateSettings(services.database, { lastBackupAt }),
@@ -21,7 +21,7 @@ export function useBackupExport() {
   const fileExport = useFileExport({
     isSharedAtOnce: false,
     onDelivered: async () =>
-      backup && recordBackupTime.mutateAsync(backup.exportedAt),
+      backup && backupTimeMutation.mutateAsync(backup.exportedAt),
   });
 
   function startBackup(passphrase: string) {
@@ -34,7 +34,7 @@ export function useBackupExport() {
 
   return {
     fileExport,
-    isDelivered: recordBackupTime.isSuccess,
+    isDelivered: backupTimeMutation.isSuccess,
     omittedFaceCount: backup?.omittedFaceCount ?? 0,
     startBackup,
   };

@@ -1,5 +1,3 @@
-import type { Figure } from '@/components/organisms/reports/FigureList';
-import type { EmployeeReport } from '@/domain/reports/computeEmployeeReport';
 import type { ScreenProps } from '@/navigation/types';
 
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
@@ -11,10 +9,7 @@ import { Card } from '@/components/atoms';
 import { StateMessage, StatRow } from '@/components/molecules';
 import { QueryContent } from '@/components/organisms';
 import { ExportButtons } from '@/components/organisms/reports/ExportButtons';
-import {
-  listHourStats,
-  listOvertimeFigures,
-} from '@/components/organisms/reports/figureLabels';
+import { listHourStats } from '@/components/organisms/reports/figureLabels';
 import { FigureList } from '@/components/organisms/reports/FigureList';
 import { FixDaysCard } from '@/components/organisms/reports/FixDaysCard';
 import { HoursChart } from '@/components/organisms/reports/HoursChart';
@@ -24,28 +19,8 @@ import { ReportSkeleton } from '@/components/organisms/reports/ReportSkeleton';
 import { ScreenLayout } from '@/components/templates';
 
 import { DAY_FLAGS } from '@/domain/attendance/punchLog';
-import { formatDate } from '@/domain/time/format';
-import { formatCount } from '@/utils/text';
 
-function listFigures(report: EmployeeReport, endDate: string): Figure[] {
-  const { cumulativeLeaveDays, figures, remainingLeaveDays } = report;
-  return [
-    { label: 'Days worked', value: String(figures.workedDayCount) },
-    ...listOvertimeFigures(figures),
-    {
-      label: 'Leave used in this period',
-      value: formatCount(figures.leaveDays, 'day'),
-    },
-    {
-      label: 'Cumulative leave used',
-      value: formatCount(cumulativeLeaveDays, 'day'),
-    },
-    {
-      label: `Leave remaining on ${formatDate(endDate, 'dayMonth')}`,
-      value: formatCount(remainingLeaveDays, 'day'),
-    },
-  ];
-}
+import { listFigures } from './listFigures';
 
 export function EmployeeReportScreen({
   navigation,

@@ -1,4 +1,3 @@
-import type { GrantUsage } from '@/domain/leave/grantUsage';
 import type { ScreenProps } from '@/navigation/types';
 
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -19,26 +18,15 @@ import { ConfirmDialog, UnsavedChangesGuard } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
 import { grantSchema } from '@/domain/leave/schemas';
-import { addDays, addMonths } from '@/domain/time/dates';
 import { formatCount } from '@/utils/text';
 
-const DEFAULT_VALIDITY_MONTH_COUNT = 12;
-
-function getDefaultValues(grant: GrantUsage | undefined, today: string) {
-  return {
-    days: grant ? String(grant.days) : '',
-    expiresOn:
-      grant?.expiresOn ??
-      addDays(addMonths(today, DEFAULT_VALIDITY_MONTH_COUNT), -1),
-    grantedOn: grant?.grantedOn ?? today,
-  };
-}
+import { getDefaultValues } from './defaultValues';
 
 export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
   const { employeeId, grant } = route.params;
   const today = useLocalNow().date;
-  const saveGrant = useSaveGrant(employeeId, grant?.id);
-  const removeGrant = useRemoveGrant();
+  const saveMutation = useSaveGrant(employeeId, grant?.id);
+  const removeMutation = useRemoveGrant();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: getDefaultValues(grant, today),
@@ -49,11 +37,11 @@ export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
     <ScreenLayout
       footer={
         <>
-          <ErrorNotice error={saveGrant.error} />
+          <ErrorNotice error={saveMutation.error} />
           <Button
-            isBusy={saveGrant.isPending || saveGrant.isSuccess}
+            isBusy={saveMutation.isPending || saveMutation.isSuccess}
             label="Save"
-            onPress={handleSubmit((fields) => saveGrant.mutate(fields))}
+            onPress={handleSubmit((fields) => saveMutation.mutate(fields))}
           />
         </>
       }
@@ -92,20 +80,20 @@ export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
           tone="danger"
         />
       )}
-      {grant && isConfirmingRemoval && !removeGrant.isSuccess && (
+      {grant && isConfirmingRemoval && !removeMutation.isSuccess && (
         <ConfirmDialog
           confirmLabel="Remove"
           isDestructive
           message={`This takes away ${formatCount(grant.days, 'day')} of unused leave.`}
-          mutation={removeGrant}
+          mutation={removeMutation}
           onCancel={() => setIsConfirmingRemoval(false)}
-          onConfirm={() => removeGrant.mutate(grant.id)}
+          onConfirm={() => removeMutation.mutate(grant.id)}
           title="Remove this grant?"
         />
       )}
       <UnsavedChangesGuard
         isDirty={formState.isDirty}
-        isSaved={saveGrant.isSuccess || removeGrant.isSuccess}
+        isSaved={saveMutation.isSuccess || removeMutation.isSuccess}
       />
     </ScreenLayout>
   );

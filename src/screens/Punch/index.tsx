@@ -1,5 +1,4 @@
 import type { PunchType } from '@/domain/attendance/types';
-import type { Employee } from '@/domain/employees/types';
 import type { ScreenProps } from '@/navigation/types';
 
 import { useCameraStatus } from '@/hooks/camera/useCameraStatus';
@@ -15,18 +14,12 @@ import {
 import { CameraSurface } from '@/components/templates';
 
 import { FacePreview } from './FacePreview';
+import { hasCardsButNoPins } from './hasCardsButNoPins';
 import { NoEmployeesMessage } from './NoEmployeesMessage';
 import { PunchActions } from './PunchActions';
 import { PunchLayout } from './PunchLayout';
 import { RecognitionProblemMessage } from './RecognitionProblemMessage';
 import { ResultOverlay } from './ResultOverlay';
-
-function hasCardsButNoPins(employees: Employee[]): boolean {
-  return (
-    employees.some(({ qrToken }) => qrToken !== null) &&
-    employees.every(({ pinHash }) => pinHash === null)
-  );
-}
 
 export function PunchScreen({ navigation }: ScreenProps<'Punch'>) {
   useKioskMode();

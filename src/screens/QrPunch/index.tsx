@@ -1,12 +1,7 @@
-import type { Prompt } from '@/components/organisms/camera/PromptPill';
-import type { Employee } from '@/domain/employees/types';
 import type { ScreenProps } from '@/navigation/types';
 import type { CameraPosition } from '@/platform/camera';
 
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Grip from 'lucide-react-native/icons/grip';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useState } from 'react';
 
@@ -34,19 +29,8 @@ import { CameraLayout, CameraSurface } from '@/components/templates';
 
 import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
 import { describeEmployee } from '@/domain/employees/labels';
-import { describeError } from '@/utils/errors';
 
-function getScanPrompt(
-  employee: Employee | undefined,
-  error: Error | null,
-): Prompt {
-  if (error) {
-    return { icon: CircleX, text: describeError(error), tone: 'danger' };
-  }
-  return employee
-    ? { icon: CircleCheck, text: 'Card recognised', tone: 'success' }
-    : { icon: QrCode, text: 'Hold your card in the frame', tone: null };
-}
+import { getScanPrompt } from './scanPrompt';
 
 export function QrPunchScreen({ navigation, route }: ScreenProps<'QrPunch'>) {
   const { type } = route.params;

@@ -10,7 +10,7 @@ import { getTint, RADII } from '@/assets/theme';
 import { Row } from '../Row';
 import { Typography } from '../Typography';
 
-interface StatusPillProps {
+export interface StatusPillProps {
   icon?: LucideIcon;
   label: string;
   tone: Tone;

@@ -3,17 +3,16 @@ import type { FieldTextProps } from '../LabelledField';
 
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useServices } from '@/context/services';
-import { useTheme } from '@/context/theme';
+import { useDateTimePicker } from '@/hooks/app/useDateTimePicker';
 
-import { Column, FieldFrame, Touchable, Typography } from '@/components/atoms';
+import { Column } from '@/components/atoms';
 
 import { formatDate } from '@/domain/time/format';
 
 import { LabelledField } from '../LabelledField';
+import { PickerField } from '../PickerField';
 
 export interface DateTimeFieldProps
   extends
@@ -34,49 +33,27 @@ export function DateTimeField({
   label,
   onChange,
   placeholder,
-  ...pickerProps
+  ...valueProps
 }: DateTimeFieldProps) {
   const { DateTimePicker } = useServices();
-  const { colors, colorScheme } = useTheme();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const { mode, value } = pickerProps;
+  const { openPicker, pickerProps } = useDateTimePicker(onChange);
+  const { mode, value } = valueProps;
   const valueText =
     placeholder ?? (mode === 'date' ? formatDate(value) : value);
-  const Icon = mode === 'date' ? Calendar : Clock;
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
-
-  function confirmValue(newValue: string) {
-    setIsPickerVisible(false);
-    onChange(newValue);
-  }
 
   return (
     <LabelledField errorMessage={errorMessage} hint={hint} label={label}>
       <Column gap={0}>
-        <Touchable aria-label={`${label}: ${valueText}`} onPress={openPicker}>
-          <FieldFrame
-            hasError={errorMessage !== undefined}
-            isFocused={isPickerVisible}
-          >
-            <Column isFlexible>
-              <Typography isTabular tone={placeholder ? 'mutedText' : 'text'}>
-                {valueText}
-              </Typography>
-            </Column>
-            <Icon color={colors.link} size={18} />
-          </FieldFrame>
-        </Touchable>
-        <DateTimePicker
-          {...pickerProps}
-          colorScheme={colorScheme}
-          isVisible={isPickerVisible}
-          onCancel={() => setIsPickerVisible(false)}
-          onConfirm={confirmValue}
+        <PickerField
+          hasError={errorMessage !== undefined}
+          icon={mode === 'date' ? Calendar : Clock}
+          isOpen={pickerProps.isVisible}
+          isPlaceholder={placeholder !== undefined}
+          label={label}
+          onPress={openPicker}
+          text={valueText}
         />
+        <DateTimePicker {...valueProps} {...pickerProps} />
       </Column>
     </LabelledField>
   );

@@ -1,19 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import Delete from 'lucide-react-native/icons/delete';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/context/theme';
+import { useIsCompactHeight } from '@/hooks/app/useIsCompactHeight';
 
 import { Column, Row, Touchable, Typography } from '@/components/atoms';
 
 import { BRAND_COLORS, MIN_TOUCH_SIZE, RADII } from '@/assets/theme';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface KeypadProps {
   canConfirm: boolean;
@@ -33,7 +29,7 @@ export function Keypad({
   onDigit,
 }: KeypadProps) {
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const gap = isCompact ? 8 : 12;
   const keyStyle = [styles.key, { minHeight: isCompact ? MIN_TOUCH_SIZE : 68 }];
 

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { Tone } from '@/assets/theme';
+import type { StatusPillProps } from '@/components/atoms';
 import type { DayFlag, PunchType } from '@/domain/attendance/types';
 import type { TodayGroup } from '@/services/dashboard/loadTodayBoard';
 
@@ -10,6 +11,8 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+
+import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';
 
 export interface TonedIcon {
   icon: LucideIcon;
@@ -37,3 +40,13 @@ export const TODAY_GROUPS: { label: string; tone: Tone; value: TodayGroup }[] =
     { label: 'On leave', tone: 'warning', value: 'leave' },
     { label: 'Not in', tone: 'text', value: 'absent' },
   ];
+
+export function getFlagPill(
+  flag: DayFlag,
+  isChecked: boolean,
+): StatusPillProps {
+  const label = DAY_FLAG_LABELS[flag];
+  return isChecked
+    ? { label: `${label} · checked`, tone: 'mutedText' }
+    : { label, tone: 'danger' };
+}

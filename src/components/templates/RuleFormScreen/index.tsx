@@ -3,9 +3,7 @@ import type { PayRulesHistory } from '@/hooks/payRules/usePayRules';
 
 import { usePayRules } from '@/hooks/payRules/usePayRules';
 
-import { ErrorState, ListSkeleton } from '@/components/molecules';
-
-import { ScreenLayout } from '../ScreenLayout';
+import { QueryScreen } from '../QueryScreen';
 
 export interface RuleFormProps {
   history: PayRulesHistory;
@@ -19,17 +17,11 @@ interface RuleFormScreenProps {
 
 /** Loads the pay rules, and then shows `form` as the whole screen. */
 export function RuleFormScreen({ form: Form, title }: RuleFormScreenProps) {
-  const { data: history, error, refetch } = usePayRules();
-  if (history) {
-    return <Form history={history} title={title} />;
-  }
+  const query = usePayRules();
+
   return (
-    <ScreenLayout title={title}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <ListSkeleton rowCount={3} />
-      )}
-    </ScreenLayout>
+    <QueryScreen query={query} title={title}>
+      {(history) => <Form history={history} title={title} />}
+    </QueryScreen>
   );
 }

@@ -19,17 +19,17 @@ interface ImportFlowProps {
 }
 
 export function ImportFlow(props: ImportFlowProps) {
-  const pickBackup = usePickBackup();
+  const pickMutation = usePickBackup();
   const [verifiedBackup, setVerifiedBackup] = useState<VerifiedBackup>();
 
   if (verifiedBackup) {
     return <SummaryStep {...props} {...verifiedBackup} />;
   }
-  if (pickBackup.data) {
+  if (pickMutation.data) {
     return (
       <PassphraseStep
-        backup={pickBackup.data}
-        onChangeFile={pickBackup.reset}
+        backup={pickMutation.data}
+        onChangeFile={pickMutation.reset}
         onVerified={setVerifiedBackup}
       />
     );
@@ -38,11 +38,11 @@ export function ImportFlow(props: ImportFlowProps) {
     <ScreenLayout
       footer={
         <>
-          <ErrorNotice error={pickBackup.error} />
+          <ErrorNotice error={pickMutation.error} />
           <Button
-            isBusy={pickBackup.isPending}
+            isBusy={pickMutation.isPending}
             label="Choose a file"
-            onPress={pickBackup.mutate}
+            onPress={pickMutation.mutate}
           />
         </>
       }

@@ -34,8 +34,8 @@ export function BreakEditor({
   detail: WorkDayDetail;
 }) {
   const { employeeId, hasBreakOverride, rules } = detail;
-  const overrideBreak = useOverrideBreak(detail);
-  const restoreBreak = useOverrideBreak(detail);
+  const overrideMutation = useOverrideBreak(detail);
+  const restoreMutation = useOverrideBreak(detail);
   const [isRestoring, setIsRestoring] = useState(false);
   const schema = createBreakFormSchema(
     day.workedMin + day.breakMin,
@@ -55,11 +55,11 @@ export function BreakEditor({
     <ScreenLayout
       footer={
         <>
-          <ErrorNotice error={overrideBreak.error} />
+          <ErrorNotice error={overrideMutation.error} />
           <Button
-            isBusy={overrideBreak.isPending || overrideBreak.isSuccess}
+            isBusy={overrideMutation.isPending || overrideMutation.isSuccess}
             label="Save"
-            onPress={handleSubmit((fields) => overrideBreak.mutate(fields))}
+            onPress={handleSubmit((fields) => overrideMutation.mutate(fields))}
           />
         </>
       }
@@ -96,14 +96,14 @@ export function BreakEditor({
           onPress={() => setIsRestoring(true)}
         />
       )}
-      {isRestoring && !restoreBreak.isSuccess && (
+      {isRestoring && !restoreMutation.isSuccess && (
         <ReasonDialog
           confirmLabel="Use usual break"
           message={`The break becomes ${usualSpan.breakMin} min, and the day counts as ${formatDurationWithUnits(usualSpan.workedMin)} worked.`}
-          mutation={restoreBreak}
+          mutation={restoreMutation}
           onCancel={() => setIsRestoring(false)}
           onConfirm={(reason) =>
-            restoreBreak.mutate({ breakMin: null, reason })
+            restoreMutation.mutate({ breakMin: null, reason })
           }
           suggestions={['Changed by mistake']}
           title="Use the usual break?"
@@ -111,7 +111,7 @@ export function BreakEditor({
       )}
       <UnsavedChangesGuard
         isDirty={formState.isDirty}
-        isSaved={overrideBreak.isSuccess || restoreBreak.isSuccess}
+        isSaved={overrideMutation.isSuccess || restoreMutation.isSuccess}
       />
     </ScreenLayout>
   );

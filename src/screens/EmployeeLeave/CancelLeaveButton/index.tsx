@@ -15,7 +15,7 @@ export function CancelLeaveButton({
   date: string;
   employeeId: string;
 }) {
-  const cancelLeave = useCancelLeave(employeeId);
+  const cancelMutation = useCancelLeave(employeeId);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -30,9 +30,9 @@ export function CancelLeaveButton({
           confirmLabel="Cancel leave"
           isDestructive
           message="It will no longer count as paid leave, and goes back to the grant it came from."
-          mutation={cancelLeave}
+          mutation={cancelMutation}
           onCancel={() => setIsConfirming(false)}
-          onConfirm={() => cancelLeave.mutate(date)}
+          onConfirm={() => cancelMutation.mutate(date)}
           title={`Cancel leave on ${formatDate(date, 'dayMonth')}?`}
         />
       )}

@@ -45,7 +45,7 @@ export function GrantList({
 }: GrantListProps) {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
-  const setExpanded = useSetGrantListExpanded(employeeId);
+  const expandMutation = useSetGrantListExpanded(employeeId);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const openGrantForm = (grant?: GrantUsage) =>
     navigation.navigate('GrantForm', { employeeId, grant });
@@ -58,7 +58,7 @@ export function GrantList({
           <ListRow
             aria-expanded={isExpanded}
             hasChevron={false}
-            onPress={() => setExpanded.mutate(!isExpanded)}
+            onPress={() => expandMutation.mutate(!isExpanded)}
             title={`Grants (${grants.length})`}
             trailing={<Chevron color={colors.mutedText} size={20} />}
           />

@@ -39,13 +39,13 @@ function findDisabledReason({
 
 export function LeaveActions(props: LeaveActionsProps) {
   const { days, employeeId, records, selectedDate: date } = props;
-  const takeLeave = useTakeLeave(employeeId);
+  const bookingMutation = useTakeLeave(employeeId);
   const disabledReason = findDisabledReason(props);
 
   function bookSelectedDate() {
     if (date !== null) {
       const message = `Leave booked for ${formatDate(date, 'dayMonth')}`;
-      takeLeave.mutate(
+      bookingMutation.mutate(
         { date, days },
         { onSuccess: () => showSuccessBanner(message) },
       );
@@ -60,7 +60,7 @@ export function LeaveActions(props: LeaveActionsProps) {
           <CancelLeaveButton date={date} employeeId={employeeId} />
         )}
         <Button
-          isBusy={takeLeave.isPending}
+          isBusy={bookingMutation.isPending}
           isDisabled={disabledReason !== null}
           label="Take Leave"
           onPress={bookSelectedDate}

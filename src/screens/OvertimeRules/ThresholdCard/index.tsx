@@ -12,8 +12,8 @@ interface ThresholdCardProps {
   control: Control<OvertimeFields, unknown, RuleChange['values']>;
   label: string;
   name: 'dailyThreshold' | 'weeklyThreshold';
-  /** Fills the input when the switch is turned on. */
   subtitle: string;
+  /** Fills the input when the switch is turned on. */
   suggestedHours: string;
   title: string;
 }

@@ -6,20 +6,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useTheme } from '@/context/theme';
 import { useEmployeesIncludingDeleted } from '@/hooks/employees/useEmployees';
 
-import { Column, FieldFrame, Touchable, Typography } from '@/components/atoms';
-import { LabelledField } from '@/components/molecules';
+import { LabelledField, PickerField } from '@/components/molecules';
 import { EmployeePickerSheet } from '@/components/organisms';
 
 export function EmployeeField({ control }: { control: Control<PunchFields> }) {
-  const { colors } = useTheme();
   const { data: employees = [] } = useEmployeesIncludingDeleted();
   const { field, fieldState } = useController({ control, name: 'employeeId' });
   const [isOpen, setIsOpen] = useState(false);
   const employee = employees.find(({ id }) => id === field.value);
-  const valueText = employee?.name ?? 'Choose';
 
   function selectEmployee({ id }: Employee) {
     setIsOpen(false);
@@ -28,22 +24,15 @@ export function EmployeeField({ control }: { control: Control<PunchFields> }) {
 
   return (
     <LabelledField errorMessage={fieldState.error?.message} label="Employee">
-      <Touchable
-        aria-label={`Employee: ${valueText}`}
+      <PickerField
+        hasError={fieldState.invalid}
+        icon={ChevronDown}
+        isOpen={isOpen}
+        isPlaceholder={employee === undefined}
+        label="Employee"
         onPress={() => setIsOpen(true)}
-      >
-        <FieldFrame hasError={fieldState.invalid} isFocused={isOpen}>
-          <Column isFlexible>
-            <Typography
-              numberOfLines={1}
-              tone={employee ? 'text' : 'mutedText'}
-            >
-              {valueText}
-            </Typography>
-          </Column>
-          <ChevronDown color={colors.link} size={18} />
-        </FieldFrame>
-      </Touchable>
+        text={employee?.name ?? 'Choose'}
+      />
       {isOpen && (
         <EmployeePickerSheet
           employees={employees.filter(({ deletedAt }) => deletedAt === null)}

@@ -43,7 +43,7 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
   const { counterpart, date, editedPunch } = params;
   const navigation = useAppNavigation();
   const today = useLocalNow().date;
-  const savePunch = useSavePunch(editedPunch?.id);
+  const saveMutation = useSavePunch(editedPunch?.id);
   const [isVoided, setIsVoided] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     defaultValues: getDefaultValues(params, today),
@@ -55,8 +55,8 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
   /** A punch that was added without a day in view opens its day, where its other half can be added. */
   function leaveScreen() {
     showSuccessBanner(isVoided ? 'Punch voided' : 'Punch saved');
-    if (savePunch.data && !knownPunch && date === undefined) {
-      navigation.replace('WorkDay', savePunch.data);
+    if (saveMutation.data && !knownPunch && date === undefined) {
+      navigation.replace('WorkDay', saveMutation.data);
     } else {
       navigation.goBack();
     }
@@ -73,9 +73,9 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
             />
           )}
           <Button
-            isBusy={savePunch.isPending || savePunch.isSuccess}
+            isBusy={saveMutation.isPending || saveMutation.isSuccess}
             label="Save"
-            onPress={handleSubmit((fields) => savePunch.mutate(fields))}
+            onPress={handleSubmit((fields) => saveMutation.mutate(fields))}
           />
         </ButtonRow>
       }
@@ -105,7 +105,7 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
       {editedPunch && <PunchHistory punch={editedPunch} />}
       <UnsavedChangesGuard
         isDirty={formState.isDirty}
-        isSaved={savePunch.isSuccess || isVoided}
+        isSaved={saveMutation.isSuccess || isVoided}
         onSaved={leaveScreen}
       />
     </ScreenLayout>

@@ -17,7 +17,7 @@ export function VoidButton({
   onVoided: () => void;
   punch: Punch;
 }) {
-  const voidPunch = useVoidPunch(punch.id);
+  const voidMutation = useVoidPunch(punch.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -28,15 +28,15 @@ export function VoidButton({
         onPress={() => setIsConfirming(true)}
         variant="secondary"
       />
-      {isConfirming && !voidPunch.isSuccess && (
+      {isConfirming && !voidMutation.isSuccess && (
         <ReasonDialog
           confirmLabel="Void punch"
           isDestructive
           message={`The clock-${punch.type} at ${formatPunchTime(punch)} will stop counting towards hours. It stays in the log, marked as voided.`}
-          mutation={voidPunch}
+          mutation={voidMutation}
           onCancel={() => setIsConfirming(false)}
           onConfirm={(reason) =>
-            voidPunch.mutate(reason, { onSuccess: onVoided })
+            voidMutation.mutate(reason, { onSuccess: onVoided })
           }
           suggestions={['Punched twice', 'Punched by mistake']}
           title="Void this punch?"

@@ -5,11 +5,13 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { IconCircle } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { FLAG_ICONS } from '@/components/organisms/attendance/appearance';
+import {
+  FLAG_ICONS,
+  getFlagPill,
+} from '@/components/organisms/attendance/appearance';
 import { PunchRow } from '@/components/organisms/attendance/PunchRow';
 
 import {
-  DAY_FLAG_LABELS,
   PUNCH_METHOD_LABELS,
   PUNCH_TYPE_LABELS,
 } from '@/domain/attendance/labels';
@@ -50,13 +52,13 @@ export function MissingPunchRow({
   const navigation = useAppNavigation();
   const { employeeName, isChecked, punch } = entry;
   const { icon, tone } = FLAG_ICONS[flag];
-  const label = DAY_FLAG_LABELS[flag];
+
   return (
     <ListRow
       hasChevron={false}
       leading={<IconCircle icon={icon} tone={isChecked ? 'mutedText' : tone} />}
       onPress={() => navigation.navigate('PunchForm', { counterpart: punch })}
-      subtitle={isChecked ? `${label} · checked` : label}
+      subtitle={getFlagPill(flag, isChecked).label}
       title={employeeName}
       value="Add"
       valueTone="link"

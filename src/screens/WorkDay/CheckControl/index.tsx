@@ -37,13 +37,13 @@ export function CheckControl({
   day: WorkDay;
   employeeId: string;
 }) {
-  const checkDay = useCheckDay();
-  const uncheckDay = useUncheckDay({ date: day.date, employeeId });
+  const checkMutation = useCheckDay();
+  const uncheckMutation = useUncheckDay({ date: day.date, employeeId });
   const [isConfirming, setIsConfirming] = useState(false);
 
   function saveCheck() {
     setIsConfirming(false);
-    checkDay.mutate(day);
+    checkMutation.mutate(day);
   }
 
   if (day.isChecked) {
@@ -56,7 +56,7 @@ export function CheckControl({
             {describeCheck(day)}
           </Typography>
         </Column>
-        <LinkButton label="Undo" onPress={uncheckDay.mutate} />
+        <LinkButton label="Undo" onPress={uncheckMutation.mutate} />
       </Row>
     );
   }
@@ -64,7 +64,7 @@ export function CheckControl({
     <>
       <Button
         icon={Check}
-        isBusy={checkDay.isPending}
+        isBusy={checkMutation.isPending}
         label="Mark as checked"
         onPress={
           day.flags.some(isMissingPunchFlag)

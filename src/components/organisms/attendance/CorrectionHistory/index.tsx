@@ -1,23 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/context/services';
+import { useInstantFormatter } from '@/hooks/clock/useInstantFormatter';
 
 import { Column, Typography } from '@/components/atoms';
 import { ListCard, Section } from '@/components/molecules';
-
-import { formatClockTime, formatDate } from '@/domain/time/format';
-import { getLocalInstant } from '@/services/clock/localNow';
 
 export interface HistoryItem {
   /** Absent for the original record. */
   correctedAt?: number;
   description: string;
   reason?: string;
-}
-
-function formatInstant(instant: number, timeZone: string): string {
-  const { date, utcOffsetMin } = getLocalInstant(instant, timeZone);
-  return `${formatDate(date)} at ${formatClockTime(instant, utcOffsetMin)}`;
 }
 
 /** Lists `items`, which are oldest first. */
@@ -28,7 +20,7 @@ export function CorrectionHistory({
   items: HistoryItem[];
   title: string;
 }) {
-  const timeZone = useServices().clock.getTimeZone();
+  const formatInstant = useInstantFormatter();
   return (
     <Section title={title}>
       <ListCard>
@@ -41,7 +33,7 @@ export function CorrectionHistory({
             <Typography tone="mutedText" variant="caption">
               {correctedAt === undefined
                 ? 'As first recorded'
-                : formatInstant(correctedAt, timeZone)}
+                : formatInstant(correctedAt)}
             </Typography>
           </Column>
         ))}

@@ -1,4 +1,4 @@
-import type { Tone } from '@/assets/theme';
+import type { StatusPillProps } from '@/components/atoms';
 import type { PunchEntry } from '@/domain/attendance/punchLog';
 import type { Punch } from '@/domain/attendance/types';
 
@@ -17,11 +17,10 @@ import {
   Typography,
 } from '@/components/atoms';
 
-import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';
 import { isMissingPunchFlag } from '@/domain/attendance/punchLog';
 import { formatClockTime } from '@/domain/time/format';
 
-import { PUNCH_TYPE_ICONS } from '../appearance';
+import { getFlagPill, PUNCH_TYPE_ICONS } from '../appearance';
 
 interface PunchRowProps {
   /** The parts of the second line. The reason of a correction follows them. */
@@ -32,12 +31,10 @@ interface PunchRowProps {
   title: string;
 }
 
-interface Pill {
-  label: string;
-  tone: Tone;
-}
-
-function listCorrectionPills({ editedReason, voidedAt }: Punch): Pill[] {
+function listCorrectionPills({
+  editedReason,
+  voidedAt,
+}: Punch): StatusPillProps[] {
   if (voidedAt !== null) {
     return [{ label: 'Voided', tone: 'mutedText' }];
   }
@@ -45,14 +42,10 @@ function listCorrectionPills({ editedReason, voidedAt }: Punch): Pill[] {
 }
 
 /** A missing punch has a row of its own, so it gets no pill. */
-function listFlagPills({ flags, isChecked }: PunchEntry): Pill[] {
+function listFlagPills({ flags, isChecked }: PunchEntry): StatusPillProps[] {
   return flags
     .filter((flag) => !isMissingPunchFlag(flag))
-    .map((flag) =>
-      isChecked
-        ? { label: `${DAY_FLAG_LABELS[flag]} · checked`, tone: 'mutedText' }
-        : { label: DAY_FLAG_LABELS[flag], tone: 'danger' },
-    );
+    .map((flag) => getFlagPill(flag, isChecked));
 }
 
 export function PunchRow({

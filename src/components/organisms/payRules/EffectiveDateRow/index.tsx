@@ -1,8 +1,7 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/services';
-import { useTheme } from '@/context/theme';
+import { useDateTimePicker } from '@/hooks/app/useDateTimePicker';
 
 import { Touchable, Typography } from '@/components/atoms';
 
@@ -25,19 +24,8 @@ export function EffectiveDateRow({
   value,
 }: EffectiveDateRowProps) {
   const { DateTimePicker } = useServices();
-  const { colorScheme } = useTheme();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { openPicker, pickerProps } = useDateTimePicker(onChange);
   const valueText = value === today ? 'Today' : formatDate(value);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerVisible(true);
-  }
-
-  function confirmDate(date: string) {
-    setIsPickerVisible(false);
-    onChange(date);
-  }
 
   return (
     <>
@@ -54,13 +42,10 @@ export function EffectiveDateRow({
         </Typography>
       </Touchable>
       <DateTimePicker
-        colorScheme={colorScheme}
-        isVisible={isPickerVisible}
+        {...pickerProps}
         maximumDate={today}
         minimumDate={MINIMUM_DATE}
         mode="date"
-        onCancel={() => setIsPickerVisible(false)}
-        onConfirm={confirmDate}
         value={value}
       />
     </>

@@ -1,23 +1,20 @@
-import type { Tone } from '@/assets/theme';
+import type { StatusPillProps } from '@/components/atoms';
 import type { ReportDay } from '@/domain/reports/computeEmployeeReport';
 
-import { DAY_FLAG_LABELS } from '@/domain/attendance/labels';
 import { formatDuration } from '@/domain/time/format';
 
-interface Pill {
-  label: string;
-  tone: Tone;
-}
+import { getFlagPill } from '../../attendance/appearance';
 
 /** Returns what is notable about a day, the most urgent first. */
-export function listDayPills({ figures, workDay }: ReportDay): Pill[] {
+export function listDayPills({
+  figures,
+  workDay,
+}: ReportDay): StatusPillProps[] {
   if (workDay === null) {
     return [{ label: 'Leave', tone: 'warning' }];
   }
-  const pills = workDay.flags.map((flag): Pill =>
-    workDay.isChecked
-      ? { label: `${DAY_FLAG_LABELS[flag]} · checked`, tone: 'mutedText' }
-      : { label: DAY_FLAG_LABELS[flag], tone: 'danger' },
+  const pills = workDay.flags.map((flag) =>
+    getFlagPill(flag, workDay.isChecked),
   );
   if (workDay.openPunch) {
     pills.push({ label: 'Working', tone: 'success' });
