@@ -1,5 +1,7 @@
+import { SECOND_MS } from '@/domain/time/units';
 import { EMPLOYEE_PIN } from '@dev/seed/credentials';
 
+import { NEW_ADMIN_PIN } from './flows/access';
 import {
   chooseBackup,
   enterNewPassphrase,
@@ -7,9 +9,9 @@ import {
   saveBackup,
   unlockBackup,
 } from './flows/backup';
+import { submitPunch } from './flows/punch';
 import { expect, test } from './support/fixtures';
 
-const NEW_ADMIN_PIN = '135790';
 const SMALL_WORKPLACE = {
   employees: [{ name: 'Noor Haddad', punches: ['in 2027-01-12 09:00'] }],
 };
@@ -36,10 +38,15 @@ async function confirmImport(device) {
   await device.pressButton('Replace data');
 }
 
+/** Ends after the timeout of the result. */
+async function clockOut(device) {
+  await submitPunch(device, 'Clock Out');
+  await device.advanceTime(5 * SECOND_MS);
+}
+
 async function clockOutByEachMethod(device) {
   await device.setScene({ identity: 'Amara Okafor' });
-  await device.pressButton('Clock Out');
-  await device.pressButton('Next person');
+  await clockOut(device);
   await device.setScene({});
 
   const [{ qrToken }] = await device.runSql(
@@ -47,15 +54,13 @@ async function clockOutByEachMethod(device) {
   );
   await device.pressButton('Use QR');
   await device.showQrText(qrToken);
-  await device.pressButton('Clock Out');
-  await device.pressButton('Next person');
+  await clockOut(device);
 
   await device.pressButton('Use PIN');
   await device.page.getByLabel('Search by name or code').fill('Hana');
   await device.pressButton(/^Hana Sato/);
   await device.enterPin(EMPLOYEE_PIN);
-  await device.pressButton('Clock Out');
-  await device.pressButton('Next person');
+  await clockOut(device);
 }
 
 test('acceptance check 11: a backup moves all data to a device with another key', async ({

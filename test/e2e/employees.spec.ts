@@ -6,7 +6,9 @@ import {
   openFirstEmployee,
   saveEmployeeForm,
 } from './flows/employees';
+import { submitPunch } from './flows/punch';
 import { expect, test } from './support/fixtures';
+import { readTransientText } from './support/time';
 
 const AMARA = { code: '0042', name: 'Amara Okafor' };
 const LUCJA = { code: '0047', name: 'Łucja Żak' };
@@ -82,16 +84,17 @@ test('a new PIN records a punch', async ({ device, page }) => {
   await openFirstEmployee(device, { employees: [AMARA] });
   await device.pressButton(/^PIN/);
   await device.enterPin('0070');
-  await device.enterPin('0070');
-  await page.getByText('PIN saved').waitFor();
+  await readTransientText(page.getByText('PIN saved'), () =>
+    device.enterPin('0070'),
+  );
 
   await device.reload();
   await device.pressButton('Use PIN');
   await getEmployeeRow(device, AMARA.name).click();
   await device.enterPin('0070');
-  await device.pressButton('Clock In');
+  const resultText = await submitPunch(device, 'Clock In');
 
-  await expect(page.getByRole('alert')).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
 });
 
 test('a PIN can be removed', async ({ device, page }) => {

@@ -1,12 +1,13 @@
+import { goToEmployeeList } from './flows/employees';
 import {
   AMARA,
   BEN,
   listStoredPunches,
-  openEmployeeList,
   openFaceEnrolment,
   punchByFace,
 } from './flows/punch';
 import { expect, test } from './support/fixtures';
+import { pressForTransientText } from './support/time';
 
 /** Five poses, with a simulated head that turns a few degrees per frame. */
 const CAPTURE_TIMEOUT = { timeout: 40_000 };
@@ -19,10 +20,10 @@ test('an employee enrols and then clocks in by face', async ({
   await openFaceEnrolment(device, AMARA.name);
   await device.setScene({ identity: AMARA.face });
 
-  await device.pressButton('Agree and continue');
-  await page
-    .getByText('Face enrolled for Amara Okafor')
-    .waitFor(CAPTURE_TIMEOUT);
+  await pressForTransientText(
+    page.getByText('Face enrolled for Amara Okafor'),
+    'Agree and continue',
+  );
   await device.pressButton('Back');
   await device.pressButton('Back');
   await device.pressButton('Lock');
@@ -55,7 +56,7 @@ test('Enrol next steps through everyone without a face', async ({
   await device.open({
     employees: [{ name: AMARA.name }, BEN, { name: 'Chen Wei' }],
   });
-  await openEmployeeList(device);
+  await goToEmployeeList(device);
   await device.pressButton('Enrol next');
   await device.setScene({ identity: 'chen' });
 

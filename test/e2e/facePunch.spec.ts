@@ -5,8 +5,10 @@ import {
   listStoredPunches,
   punchByFace,
   showEnrolledFace,
+  submitPunch,
 } from './flows/punch';
 import { expect, test } from './support/fixtures';
+import { readTransientText } from './support/time';
 
 const NOT_RECOGNISED = 'Not recognised – try QR or PIN';
 
@@ -15,11 +17,9 @@ test('acceptance check 2: an enrolled employee clocks in by face', async ({
 }) => {
   await device.open({ employees: [AMARA, BEN] });
 
-  await punchByFace(device, AMARA.face, 'Clock In');
+  const resultText = await punchByFace(device, AMARA.face, 'Clock In');
 
-  await expect(getPunchResult(device)).toContainText(
-    /Amara Okafor.*Clocked in/,
-  );
+  expect(resultText).toMatch(/Amara Okafor.*Clocked in/);
   expect(await listStoredPunches(device)).toEqual([
     { method: 'face', name: AMARA.name, type: 'in' },
   ]);
@@ -74,9 +74,11 @@ test('an unrecognised tap carries its type to the QR card', async ({
   await device.pressButton('Clock In');
 
   await device.pressButton('Use QR');
-  await device.showQrText(AMARA.qrToken);
+  const resultText = await readTransientText(getPunchResult(device), () =>
+    device.showQrText(AMARA.qrToken),
+  );
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
   expect(await listStoredPunches(device)).toEqual([
     { method: 'qr', name: AMARA.name, type: 'in' },
   ]);
@@ -94,9 +96,9 @@ test('a second clock-in is stored after the question', async ({
     .getByText('Already clocked in at 09:02 – record anyway?')
     .waitFor();
 
-  await device.pressButton('Record anyway');
+  const resultText = await submitPunch(device, 'Record anyway');
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
   expect(await listStoredPunches(device)).toHaveLength(2);
 });
 
@@ -105,9 +107,9 @@ test('a mistaken clock-out is changed to a clock-in', async ({ device }) => {
   await punchByFace(device, AMARA.face, 'Clock Out');
   await punchByFace(device, AMARA.face, 'Clock In');
 
-  await device.pressButton('Change to Clock In');
+  const resultText = await submitPunch(device, 'Change to Clock In');
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
   expect(await listStoredPunches(device)).toMatchObject([{ type: 'in' }]);
 });
 
@@ -115,9 +117,11 @@ test('a double tap stores one punch', async ({ device, page }) => {
   await device.open({ employees: [AMARA] });
   await showEnrolledFace(device, AMARA.face);
 
-  await page.getByRole('button', { name: 'Clock In' }).dblclick();
+  const resultText = await readTransientText(getPunchResult(device), () =>
+    page.getByRole('button', { name: 'Clock In' }).dblclick(),
+  );
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
   expect(await listStoredPunches(device)).toHaveLength(1);
 });
 
@@ -125,11 +129,9 @@ test('a punch on full storage is not acknowledged', async ({ device }) => {
   await device.open({ employees: [AMARA] });
   await device.setState({ isStorageFull: true });
 
-  await punchByFace(device, AMARA.face, 'Clock In');
+  const resultText = await punchByFace(device, AMARA.face, 'Clock In');
 
-  await expect(getPunchResult(device)).toContainText(
-    /Punch not saved.*storage is full/,
-  );
+  expect(resultText).toMatch(/Punch not saved.*storage is full/);
   expect((await device.getActivity()).feedback).toEqual(['failure']);
   expect(await listStoredPunches(device)).toEqual([]);
 });

@@ -1,6 +1,7 @@
-import { getPunchResult, openFaceEnrolment } from './flows/punch';
+import { openFaceEnrolment, submitPunch } from './flows/punch';
 import { expect, test } from './support/fixtures';
 import { operatePanel } from './support/panel';
+import { pressForTransientText } from './support/time';
 
 test.use({ previewOptions: { isPanelHidden: false } });
 
@@ -24,9 +25,9 @@ test('the panel holds up a card that punches', async ({ device, page }) => {
   );
 
   await device.pressButton('Use QR');
-  await device.pressButton('Clock In');
+  const resultText = await submitPunch(device, 'Clock In');
 
-  await expect(getPunchResult(device)).toContainText('Amara Okafor');
+  expect(resultText).toContain('Amara Okafor');
 });
 
 test('the panel denies the camera without a reload', async ({
@@ -64,11 +65,12 @@ test('the figure becomes whoever is being enrolled', async ({
   });
   await openFaceEnrolment(device, 'Tomás Silva');
 
-  await device.pressButton('Agree and continue');
+  const bannerText = await pressForTransientText(
+    page.getByText('Face enrolled for'),
+    'Agree and continue',
+  );
 
-  await expect(page.getByText('Face enrolled for Tomás Silva')).toBeVisible({
-    timeout: 60_000,
-  });
+  expect(bannerText).toBe('Face enrolled for Tomás Silva');
 });
 
 test.describe('on a wide window', () => {

@@ -4,10 +4,10 @@ import {
   AMARA,
   BEN,
   enterWrongPins,
-  getPunchResult,
   listStoredPunches,
   openPinPad,
   scanQrCard,
+  submitPunch,
 } from './flows/punch';
 import { expect, test } from './support/fixtures';
 
@@ -18,11 +18,9 @@ test.beforeEach(async ({ device }) => {
 test('acceptance check 4: a QR card clocks out', async ({ device }) => {
   await scanQrCard(device, AMARA.qrToken);
 
-  await device.pressButton('Clock Out');
+  const resultText = await submitPunch(device, 'Clock Out');
 
-  await expect(getPunchResult(device)).toContainText(
-    /Amara Okafor.*Clocked out.*No clock-in found/,
-  );
+  expect(resultText).toMatch(/Amara Okafor.*Clocked out.*No clock-in found/);
   expect(await listStoredPunches(device)).toEqual([
     { method: 'qr', name: AMARA.name, type: 'out' },
   ]);
@@ -51,9 +49,9 @@ test('a PIN with leading zeros clocks in', async ({ device }) => {
   await openPinPad(device, AMARA.name);
 
   await device.enterPin(AMARA.pin);
-  await device.pressButton('Clock In');
+  const resultText = await submitPunch(device, 'Clock In');
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
   expect(await listStoredPunches(device)).toEqual([
     { method: 'pin', name: AMARA.name, type: 'in' },
   ]);

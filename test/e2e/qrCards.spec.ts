@@ -7,7 +7,9 @@ import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 import { CARD_SIZE_PX } from '@/domain/employees/cards';
 
 import { openEmployeeList, openFirstEmployee } from './flows/employees';
+import { submitPunch } from './flows/punch';
 import { expect, test } from './support/fixtures';
+import { pressForTransientText } from './support/time';
 
 const ISSUED_TOKEN = '0123456789abcdef0123456789abcdef';
 const CARD_HOLDER = { name: 'Amara Okafor', qrToken: ISSUED_TOKEN };
@@ -66,9 +68,9 @@ test('the shared image of a new card records a punch', async ({
 
   await scanCard(device, await shareCard(device));
   await page.getByText('Card recognised').waitFor();
-  await device.pressButton('Clock In');
+  const resultText = await submitPunch(device, 'Clock In');
 
-  await expect(page.getByRole('alert')).toContainText('森川 葵');
+  expect(resultText).toContain('森川 葵');
   expect(await device.runSql('SELECT method FROM punches')).toEqual([
     { method: 'qr' },
   ]);
@@ -92,8 +94,7 @@ test('the image of a replaced card is refused', async ({ device, page }) => {
   await device.pressButton('Close');
 
   await device.pressButton('Replace');
-  await device.pressButton('Replace card');
-  await page.getByText('Card replaced').waitFor();
+  await pressForTransientText(page.getByText('Card replaced'), 'Replace card');
   await scanCard(device, oldCardImage);
 
   await expect(page.getByText('This card is no longer valid')).toBeVisible();

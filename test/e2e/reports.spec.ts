@@ -4,6 +4,7 @@ import { GRANT_FOR_2027 } from '@test/builders/leave';
 import { describeShifts, PUNCH_SERIES_SQL } from '@test/builders/reports';
 import { readCsvRows, readSheetTexts } from '@test/reports/readExports';
 
+import { submitPunch } from './flows/punch';
 import {
   choosePeriodKind,
   getFigure,
@@ -48,11 +49,9 @@ test('acceptance check 6: 08:53 to 18:07 shows as 09:00–18:00 and 480 min', as
     },
     { scene: { identity: 'amara' }, time: '2027-01-12 08:53' },
   );
-  await device.pressButton('Clock In');
-  await expect(page.getByText('Clocked in', { exact: true })).toBeVisible();
+  expect(await submitPunch(device, 'Clock In')).toContain('Clocked in');
   await device.setTime('2027-01-12 18:07');
-  await device.pressButton('Clock Out');
-  await expect(page.getByText('Clocked out', { exact: true })).toBeVisible();
+  expect(await submitPunch(device, 'Clock Out')).toContain('Clocked out');
 
   await device.openAdmin();
   await device.pressButton('Reports');

@@ -10,6 +10,7 @@ import {
   WRONG_ADMIN_PIN,
 } from './flows/access';
 import { expect, test } from './support/fixtures';
+import { readTransientText } from './support/time';
 
 test.beforeEach(async ({ device }) => {
   await device.open(RECORDED_WORKPLACE);
@@ -94,8 +95,9 @@ test.describe('changing the admin PIN', () => {
 
   test('makes the gate accept the new PIN', async ({ device, page }) => {
     await device.enterPin(ADMIN_PIN);
-    await enterNewPin(device, NEW_ADMIN_PIN);
-    await expect(page.getByText('Admin PIN changed')).toBeVisible();
+    await readTransientText(page.getByText('Admin PIN changed'), () =>
+      enterNewPin(device, NEW_ADMIN_PIN),
+    );
 
     await device.reload();
     await device.openAdmin(NEW_ADMIN_PIN);

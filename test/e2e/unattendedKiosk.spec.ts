@@ -6,8 +6,10 @@ import {
   getPunchResult,
   listStoredPunches,
   scanQrCard,
+  submitPunch,
 } from './flows/punch';
 import { expect, test } from './support/fixtures';
+import { readTransientText } from './support/time';
 
 const WORKPLACE = { employees: [AMARA] };
 const scene = { identity: AMARA.face };
@@ -23,9 +25,11 @@ test('acceptance check 12: a denied camera leaves an explanation and PIN punchin
 
   await device.pressButton('Clock In');
   await device.pressButton(/^Amara Okafor/);
-  await device.enterPin(AMARA.pin);
+  const resultText = await readTransientText(getPunchResult(device), () =>
+    device.enterPin(AMARA.pin),
+  );
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
   expect(await listStoredPunches(device)).toEqual([
     { method: 'pin', name: AMARA.name, type: 'in' },
   ]);
@@ -58,9 +62,9 @@ test('an unreadable key leaves QR cards working', async ({ device, page }) => {
   await page.getByText('Face recognition is off').waitFor();
 
   await scanQrCard(device, AMARA.qrToken);
-  await device.pressButton('Clock In');
+  const resultText = await submitPunch(device, 'Clock In');
 
-  await expect(getPunchResult(device)).toContainText('Clocked in');
+  expect(resultText).toContain('Clocked in');
 });
 
 test('an unreadable key leads the administrator to its reset', async ({

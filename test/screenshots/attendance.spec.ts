@@ -61,7 +61,11 @@ test('punch log', async ({ captureScreen, device, page }) => {
   await device.stallSql(/ORDER BY rawTime DESC, id DESC/);
   await openPunchLog(device);
   await captureScreen('log-loading');
+  await device.failSql(/ORDER BY rawTime DESC, id DESC/);
+  await getVisibleText(device, 'Try again').waitFor();
+  await captureScreen('log-error');
   await device.restoreSql();
+  await device.pressButton('Try again');
   await getVisibleText(device, 'Today').waitFor();
   await captureScreen('log');
   await device.pressButton('Everyone');

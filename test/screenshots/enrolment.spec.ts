@@ -1,9 +1,5 @@
-import {
-  AMARA,
-  BEN,
-  openEmployeeList,
-  openFaceEnrolment,
-} from '../e2e/flows/punch';
+import { goToEmployeeList } from '../e2e/flows/employees';
+import { AMARA, BEN, openFaceEnrolment } from '../e2e/flows/punch';
 import { test } from './support/fixtures';
 
 const WORKPLACE = { employees: [{ name: AMARA.name }, BEN] };
@@ -40,7 +36,7 @@ test('enrolment with an unreadable key', async ({
 
 test('team enrolment', async ({ captureScreen, device }) => {
   await device.open(WORKPLACE);
-  await openEmployeeList(device);
+  await goToEmployeeList(device);
   await device.pressButton('Enrol next');
   await captureScreen('team-enrolment');
   await device.pressButton('Skip');

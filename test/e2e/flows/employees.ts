@@ -2,14 +2,19 @@ import type { SeedName } from '@dev/device/types';
 import type { Device } from '../support/device';
 import type { Workplace } from '../support/workplace';
 
+/** Starts on the Punch screen. */
+export async function goToEmployeeList(device: Device) {
+  await device.openAdmin();
+  await device.pressButton('Employees');
+}
+
 /** Starts the app and goes to the Employee list. */
 export async function openEmployeeList(
   device: Device,
   seed: SeedName | Workplace,
 ) {
   await device.open(seed);
-  await device.openAdmin();
-  await device.pressButton('Employees');
+  await goToEmployeeList(device);
 }
 
 export function getEmployeeRow({ page }: Device, name: string) {

@@ -2,6 +2,9 @@ import type { Device } from '../support/device';
 
 import { expect } from '@playwright/test';
 
+import { pressForTransientText } from '../support/time';
+import { goToEmployeeList } from './employees';
+
 export const AMARA = {
   face: 'amara',
   name: 'Amara Okafor',
@@ -34,14 +37,19 @@ export async function showEnrolledFace(device: Device, identity: string) {
   await expect(device.page.getByText(/^Hi .*, tap Clock/)).toBeVisible();
 }
 
+/** Presses `buttonName` and resolves the text of the punch result. */
+export function submitPunch(device: Device, buttonName: string) {
+  return pressForTransientText(getPunchResult(device), buttonName);
+}
+
+/** Resolves the text of the punch result. */
 export async function punchByFace(
   device: Device,
   identity: string,
   buttonName: 'Clock In' | 'Clock Out',
 ) {
   await showEnrolledFace(device, identity);
-  await device.pressButton(buttonName);
-  await expect(getPunchResult(device)).toBeVisible();
+  return submitPunch(device, buttonName);
 }
 
 export async function scanQrCard(device: Device, text: string) {
@@ -69,14 +77,9 @@ export async function enterWrongPins(device: Device, failureCount: number) {
   }
 }
 
-export async function openEmployeeList(device: Device) {
-  await device.openAdmin();
-  await device.pressButton('Employees');
-}
-
 /** Goes from the Punch screen to the enrolment notice of an employee who has no face. */
 export async function openFaceEnrolment(device: Device, name: string) {
-  await openEmployeeList(device);
+  await goToEmployeeList(device);
   await device.pressButton(new RegExp(`^${name}`));
   await device.pressButton(/^Face/);
 }

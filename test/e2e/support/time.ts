@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import { expect } from '@playwright/test';
 
 import { resolveLocalTime } from '@/domain/time/localTime';
 
@@ -7,6 +9,9 @@ export const TIME_ZONE = 'Europe/London';
 
 /** A Tuesday. */
 export const DEFAULT_DATE_TIME = '2027-01-12 12:00';
+
+/** The frame interval of the camera while it tracks a face. */
+const CLOCK_STEP_MS = 60;
 
 /** Returns the instant of `dateTime`, which is `yyyy-MM-dd HH:mm` with optional seconds. */
 export function parseDateTime(dateTime: string): number {
@@ -25,4 +30,46 @@ export async function pauseClock(page: Page) {
   await page.clock.setFixedTime(time);
   await page.clock.pauseAt(time);
   await page.clock.setSystemTime(time);
+}
+
+/**
+ * Runs `action` with the clock paused, advances the clock in steps until `locator` is visible,
+ * and resolves its text. A slow machine therefore cannot miss a message that has a timeout.
+ */
+export async function readTransientText(
+  locator: Locator,
+  action: () => Promise<unknown>,
+) {
+  const page = locator.page();
+  await pauseClock(page);
+  await action();
+  await expect
+    .poll(
+      async () => {
+        await page.clock.runFor(CLOCK_STEP_MS);
+        return locator.isVisible();
+      },
+      {
+        intervals: [20],
+        message: `expected ${locator} to be visible`,
+        timeout: 60_000,
+      },
+    )
+    .toBe(true);
+  const text = await locator.textContent();
+  await page.clock.resume();
+  return text;
+}
+
+/** `readTransientText` for the press of a button. */
+export async function pressForTransientText(
+  locator: Locator,
+  buttonName: string,
+) {
+  const button = locator
+    .page()
+    .getByRole('button', { exact: true, name: buttonName });
+  // A timer can enable the button, so this waits with the clock running.
+  await button.click({ trial: true });
+  return readTransientText(locator, () => button.click());
 }
