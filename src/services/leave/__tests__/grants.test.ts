@@ -4,6 +4,7 @@ import { addDays } from '@/domain/time/dates';
 import { UserError } from '@/utils/errors';
 import { createKiosk, seedEmployee } from '@test/builders/device';
 import { GRANT_FOR_2027, seedGrant } from '@test/builders/leave';
+import { ignoreUserError } from '@test/faults/ignoreUserError';
 
 import { cancelLeave, takeLeave } from '../bookings';
 import { correctGrant, removeGrant } from '../grants';
@@ -58,12 +59,6 @@ describe('a grant with one day used', () => {
   });
 });
 
-function ignoreRefusal(error) {
-  if (!(error instanceof UserError)) {
-    throw error;
-  }
-}
-
 describe('any sequence of leave actions', () => {
   const ACTIONS = {
     add: ({ fields }) => seedGrant(kiosk, employeeId, fields),
@@ -93,7 +88,7 @@ describe('any sequence of leave actions', () => {
           ({ id: employeeId } = await seedEmployee(kiosk));
           grantId = await seedGrant(kiosk, employeeId, { days: 1.5 });
           for (const step of steps) {
-            await ACTIONS[step.action](step).catch(ignoreRefusal);
+            await ACTIONS[step.action](step).catch(ignoreUserError);
 
             const grants = await listGrants();
             expect(
