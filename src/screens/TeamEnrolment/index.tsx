@@ -1,7 +1,6 @@
 import type { Employee } from '@/domain/employees/types';
 import type { ScreenProps } from '@/navigation/types';
 
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useState } from 'react';
 
 import { useEmployees } from '@/hooks/employees/useEmployees';
@@ -50,7 +49,6 @@ export function TeamEnrolmentScreen({
         variant="secondary"
       />
       <Button
-        icon={ScanFace}
         label="Enrol next"
         onPress={() => setCurrentEmployee(nextEmployee)}
       />

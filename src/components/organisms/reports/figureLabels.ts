@@ -3,21 +3,28 @@ import type { ReportFigures } from '@/domain/reports/figures';
 import type { Figure } from './FigureList';
 
 import { formatDuration } from '@/domain/time/format';
+import { formatNumber } from '@/utils/text';
+
+/** Returns `3,689:28`. Exports have no thousands separator. */
+function formatTotal(durationMin: number): string {
+  const [hours, minutes] = formatDuration(durationMin).split(':');
+  return `${formatNumber(Number(hours))}:${minutes}`;
+}
 
 export function listHourStats(
   figures: ReportFigures,
 ): (Figure & { tone: Tone })[] {
   return [
-    { label: 'Worked', tone: 'text', value: formatDuration(figures.workedMin) },
+    { label: 'Worked', tone: 'text', value: formatTotal(figures.workedMin) },
     {
       label: 'Leave',
       tone: 'warning',
-      value: formatDuration(figures.leaveMin),
+      value: formatTotal(figures.leaveMin),
     },
     {
       label: 'Worked + leave',
       tone: 'link',
-      value: formatDuration(figures.paidMin),
+      value: formatTotal(figures.paidMin),
     },
   ];
 }
@@ -28,7 +35,7 @@ export function listOvertimeFigures(figures: ReportFigures): Figure[] {
     return [];
   }
   return [
-    { label: 'Regular', value: formatDuration(figures.regularMin) },
-    { label: 'Overtime', value: formatDuration(figures.overtimeMin) },
+    { label: 'Regular', value: formatTotal(figures.regularMin) },
+    { label: 'Overtime', value: formatTotal(figures.overtimeMin) },
   ];
 }

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/services';
+import { useIsCompactWidth } from '@/hooks/app/useIsCompactWidth';
 
 import { Card, Column, LiveText, Typography } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
@@ -17,6 +18,8 @@ import { ResultEmblem } from '../ResultEmblem';
 import { useTextVariants } from '../useTextVariants';
 
 function SummaryCell({ label, value }: { label: string; value: string }) {
+  const variant = useIsCompactWidth() ? 'heading' : 'title';
+
   return (
     <Column
       accessible
@@ -25,7 +28,7 @@ function SummaryCell({ label, value }: { label: string; value: string }) {
       isCentered
       style={styles.cell}
     >
-      <Typography isTabular variant="title">
+      <Typography isTabular variant={variant}>
         {value}
       </Typography>
       <Typography tone="mutedText" variant="caption">
