@@ -9,7 +9,7 @@ import type {
 import { FAILED_TAP_DURATION_MS, LIVENESS_TIMEOUT_MS } from './timeouts';
 
 function failTap(
-  { type }: PendingTapStep,
+  { trackId, type }: PendingTapStep,
   failure: TapFailure,
   time: number,
 ): PunchStep {
@@ -17,6 +17,7 @@ function failTap(
     deadline: time + FAILED_TAP_DURATION_MS,
     failure,
     name: 'failedTap',
+    trackId,
     type,
   };
 }

@@ -19,14 +19,8 @@ export function selectConfirmableTap({
 export function selectChosenType({
   punchFlow: { face, step },
 }: RootState): PunchType | undefined {
-  switch (step.name) {
-    case 'failedTap':
-      return step.failure === 'face_lost' ? undefined : step.type;
-    case 'pendingTap':
-      return step.trackId === face.trackId ? step.type : undefined;
-    default:
-      return undefined;
-  }
+  const isTap = step.name === 'failedTap' || step.name === 'pendingTap';
+  return isTap && step.trackId === face.trackId ? step.type : undefined;
 }
 
 /** Returns the type of the punch that is being verified or saved. */

@@ -21,6 +21,7 @@ interface FailedTapStep {
   deadline: number;
   failure: TapFailure;
   name: 'failedTap';
+  trackId: number | null;
   type: PunchType;
 }
 

@@ -160,6 +160,15 @@ describe('a tap', () => {
     expect(selectChosenType({ punchFlow: state })).toBe('out');
   });
 
+  it('passes no type to the person after an unrecognised one', () => {
+    showFace(UNMATCHED_FACE);
+    tapButton('out');
+    showFace(UNMATCHED_FACE, 5000);
+    showFace({ ...UNMATCHED_FACE, trackId: 2 });
+
+    expect(selectChosenType({ punchFlow: state })).toBeUndefined();
+  });
+
   it('passes no type on once its face has left', () => {
     showFace(AMARA_PHOTO);
     tapButton('out');
