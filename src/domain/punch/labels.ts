@@ -6,6 +6,7 @@ import { formatClockTime, formatDate } from '@/domain/time/format';
 import { getLocalDate } from '@/domain/time/localTime';
 
 const HALF_DAY_HOURS = 12;
+const TITLE_OR_INITIAL_PATTERN = /\.$|^(dr|miss|mr|mrs|ms|mx|prof)$/i;
 
 export const PUNCH_RESULT_LABELS: Record<PunchType, string> = {
   in: 'Clocked in',
@@ -51,7 +52,8 @@ export function formatDeviceTimeAndDay(
   return date === today ? time : `${time} on ${formatDate(date, 'weekday')}`;
 }
 
-/** Returns the first word of `name`, for a greeting. */
+/** Returns the first word of `name` that is neither a title nor an initial. */
 export function getGreetingName(name: string): string {
-  return name.match(/[^\s,]+/)?.[0] ?? name;
+  const words = name.match(/[^\s,]+/g) ?? [];
+  return words.find((word) => !TITLE_OR_INITIAL_PATTERN.test(word)) ?? name;
 }

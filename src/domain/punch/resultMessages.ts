@@ -40,8 +40,9 @@ export function describeUnrecordedResult(
   switch (result.status) {
     case 'already_in':
       return {
-        detail:
-          'This punch isn’t recorded yet. If you’re leaving, cancel and tap Clock Out.',
+        detail: result.isOutForgotten
+          ? 'That shift has no clock-out. Record this punch to start a new one, and tell your manager.'
+          : 'This punch isn’t recorded yet. If you’re leaving, cancel and tap Clock Out.',
         headline: `Already clocked in at ${formatDeviceTimeAndDay(result.openPunch, result.today, is24Hour)} – record anyway?`,
       };
     case 'duplicate': {

@@ -34,6 +34,7 @@ export type PunchOutcome =
   | RecordedOutcome
   | {
       employeeName: string;
+      isOutForgotten: boolean;
       openPunch: Punch;
       status: 'already_in';
       today: string;

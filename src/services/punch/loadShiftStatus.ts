@@ -6,8 +6,8 @@ import type { LocalInstant } from '@/services/clock/localNow';
 import { listBreakOverrides } from '@/data/breakOverrideRepository';
 import { listPayRules } from '@/data/payRulesRepository';
 import { computeWorkSpan } from '@/domain/attendance/computeWorkSpan';
-import { LONG_SPAN_MS } from '@/domain/attendance/dayFlags';
 import { createRulesSelector } from '@/domain/attendance/payRules';
+import { isOutForgotten } from '@/domain/punch/forgottenOut';
 import { getDayRange } from '@/domain/time/dates';
 import { loadCurrentShift } from '@/services/attendance/loadCurrentShifts';
 
@@ -50,11 +50,9 @@ export async function loadShiftStatus(
     const workedMin = shift.status === 'finished' ? shift.day.workedMin : 0;
     return { shift, suggestedType: 'in', workedMin };
   }
-  // After a forgotten clock-out, suggesting Clock Out would record the night as work.
-  const hasForgottenOut = now.time - shift.inPunch.rawTime > LONG_SPAN_MS;
   return {
     shift,
-    suggestedType: hasForgottenOut ? 'in' : 'out',
+    suggestedType: isOutForgotten(shift.inPunch, now.time) ? 'in' : 'out',
     workedMin: await loadRunningWorkedMin(
       executor,
       shift.day,

@@ -10,6 +10,7 @@ import { getSettings } from '@/data/settingsRepository';
 import { PUNCH_ACTION_LABELS } from '@/domain/attendance/labels';
 import { isDuplicatePunch } from '@/domain/punch/duplicates';
 import { findPunchRefusal } from '@/domain/punch/eligibility';
+import { isOutForgotten } from '@/domain/punch/forgottenOut';
 import { findWorkSummary } from '@/domain/punch/workSummary';
 import { DAY_MS } from '@/domain/time/units';
 import { loadStartedWorkDays } from '@/services/attendance/loadCurrentShifts';
@@ -99,7 +100,13 @@ async function applyRequest(
   }
   const openPunch = await findRepeatedIn(context);
   if (openPunch) {
-    return { employeeName, openPunch, status: 'already_in', today: now.date };
+    return {
+      employeeName,
+      isOutForgotten: isOutForgotten(openPunch, now.time),
+      openPunch,
+      status: 'already_in',
+      today: now.date,
+    };
   }
 
   const punch = await storePunch(transaction, {

@@ -16,6 +16,8 @@ it.each([
 it.each([
   ['Amara Okafor', 'Amara'],
   ['Ochoa, "Lalo"', 'Ochoa'],
+  ['Dr. Maria Lopez', 'Maria'],
+  ['Mrs J. Okafor', 'Okafor'],
   ['森川 葵', '森川'],
 ])('greets %s as %s', (name, expectedName) => {
   expect(getGreetingName(name)).toBe(expectedName);
