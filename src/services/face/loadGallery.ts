@@ -3,7 +3,6 @@ import type { FaceServices } from './faceKey';
 
 import { listEmployees } from '@/data/employeeRepository';
 import { getSettings } from '@/data/settingsRepository';
-import { filterEligibleEmployees } from '@/domain/punch/eligibility';
 import { FACE_MODEL_ID } from '@/face/faceModel';
 import { buildGallery } from '@/face/matching/gallery';
 
@@ -11,8 +10,9 @@ import { readFaceCipher } from './faceKey';
 import { readFaceTemplates } from './faceTemplates';
 
 /**
- * Resolves the faces of the employees who can punch, or null when templates
- * exist and none can be decrypted. One damaged template does not block the others.
+ * Resolves the faces of the active employees, or null when templates exist and none
+ * can be decrypted. One damaged template does not block the others. In personal
+ * mode the colleagues stay, so that a similar face is not taken for the owner's.
  */
 export async function loadGallery(
   services: FaceServices,
@@ -25,15 +25,17 @@ export async function loadGallery(
   if (templates.length === 0 && unreadableCount > 0) {
     return null;
   }
-  const employees = filterEligibleEmployees(
-    await listEmployees(database),
-    await getSettings(database),
+  const { ownerEmployeeId } = await getSettings(database);
+  const employees = await listEmployees(database);
+  const activeIds = new Set(
+    employees.filter(({ active }) => active).map(({ id }) => id),
   );
-  const eligibleIds = new Set(employees.map(({ id }) => id));
-  return buildGallery(
-    templates.filter(
-      ({ employeeId, modelId }) =>
-        eligibleIds.has(employeeId) && modelId === FACE_MODEL_ID,
-    ),
+  const activeTemplates = templates.filter(
+    ({ employeeId, modelId }) =>
+      activeIds.has(employeeId) && modelId === FACE_MODEL_ID,
   );
+  const canPunchByFace =
+    ownerEmployeeId === null ||
+    activeTemplates.some(({ employeeId }) => employeeId === ownerEmployeeId);
+  return buildGallery(canPunchByFace ? activeTemplates : []);
 }

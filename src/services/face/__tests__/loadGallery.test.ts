@@ -34,13 +34,23 @@ it('excludes a removed face', async () => {
   expect(await listGalleryIds()).toEqual(['amara']);
 });
 
-it('includes only the owner in personal mode', async () => {
-  await updateSettings(kiosk.database, {
-    mode: 'personal',
-    ownerEmployeeId: 'ben',
+describe('in personal mode', () => {
+  beforeEach(() =>
+    updateSettings(kiosk.database, {
+      mode: 'personal',
+      ownerEmployeeId: 'ben',
+    }),
+  );
+
+  it('includes the colleagues, so that the match margin applies', async () => {
+    expect(await listGalleryIds()).toEqual(['amara', 'ben']);
   });
 
-  expect(await listGalleryIds()).toEqual(['ben']);
+  it('is empty when the owner has no face', async () => {
+    kiosk.sqlite.run("DELETE FROM faceTemplates WHERE employeeId = 'ben'");
+
+    expect(await listGalleryIds()).toEqual([]);
+  });
 });
 
 it('excludes a template of another model', async () => {
