@@ -4,6 +4,9 @@ import type { DayFlag, Punch, Session, WorkDay } from './types';
 import { ALL_DATES } from '@/domain/time/dates';
 import { getLocalDate } from '@/domain/time/localTime';
 
+import { LONG_SPAN_MS } from './dayFlags';
+import { CONTINUATION_GAP_MS } from './pairPunches';
+
 /** Every flag, the most serious first. */
 export const DAY_FLAGS: DayFlag[] = [
   'missing_out',
@@ -96,9 +99,36 @@ export function listPunchEntries(day: WorkDay): PunchEntry[] {
 }
 
 /** Returns the entry of a voided punch, which belongs to no work day. */
-export function buildVoidedEntry(
-  punch: Punch,
-  workDate = getPunchDate(punch),
-): PunchEntry {
-  return { flags: [], isChecked: false, punch, workDate };
+/** Returns true when the voided `punch` most likely closed, repeated or continued `session`. */
+function isNearSession(
+  { expiryTime, inPunch, outPunch }: Session,
+  { rawTime, type }: Punch,
+): boolean {
+  if (inPunch === null || rawTime < inPunch.rawTime) {
+    return false;
+  }
+  if (type === 'in') {
+    return rawTime - (outPunch ?? inPunch).rawTime < CONTINUATION_GAP_MS;
+  }
+  return (
+    rawTime <=
+    (outPunch
+      ? Math.max(outPunch.rawTime, inPunch.rawTime + LONG_SPAN_MS)
+      : expiryTime)
+  );
+}
+
+/** Files the voided `punch` under the latest of the employee's `days` that it is near, or else under its own date. */
+export function buildVoidedEntry(punch: Punch, days: WorkDay[]): PunchEntry {
+  const day = days
+    .filter(({ sessions }) =>
+      sessions.some((session) => isNearSession(session, punch)),
+    )
+    .at(-1);
+  return {
+    flags: [],
+    isChecked: false,
+    punch,
+    workDate: day?.date ?? getPunchDate(punch),
+  };
 }

@@ -1,13 +1,16 @@
 import type { SqlExecutor } from '@/data/database';
 import type { PunchEntry } from '@/domain/attendance/punchLog';
 import type { Punch } from '@/domain/attendance/types';
+import type { DateRange } from '@/domain/time/dates';
 
+import { getPunch } from '@/data/punchRepository';
+import { listVoidedPunches } from '@/data/reportRepository';
 import {
   buildVoidedEntry,
   getPunchDate,
   listPunchEntries,
 } from '@/domain/attendance/punchLog';
-import { addDays, compareDates } from '@/domain/time/dates';
+import { addDays, compareDates, isDateInRange } from '@/domain/time/dates';
 import { groupByEmployee } from '@/utils/collections';
 
 import { loadWorkDays } from './loadWorkDays';
@@ -41,6 +44,37 @@ export async function loadPunchEntries(
       .map((entry) => [entry.punch.id, entry]),
   );
   return punches.map(
-    (punch) => entriesByPunchId.get(punch.id) ?? buildVoidedEntry(punch),
+    (punch) =>
+      entriesByPunchId.get(punch.id) ??
+      buildVoidedEntry(punch, workDaysByEmployee.get(punch.employeeId) ?? []),
   );
+}
+
+/** Resolves the voided punches whose work date is in `range`, by employee and then by time. */
+export async function loadVoidedEntries(
+  executor: SqlExecutor,
+  employeeIds: string[],
+  range: DateRange,
+  now: number,
+): Promise<PunchEntry[]> {
+  const punches = await listVoidedPunches(executor, employeeIds, {
+    ...range,
+    endDate: addDays(range.endDate, MAX_WORK_DATE_DISTANCE),
+  });
+  const entries = await loadPunchEntries(executor, punches, now);
+  return entries.filter(({ workDate }) => isDateInRange(workDate, range));
+}
+
+/** Resolves the stored state of a punch with its work date. */
+export async function loadPunchEntry(
+  executor: SqlExecutor,
+  punchId: number,
+  now: number,
+): Promise<PunchEntry> {
+  const [entry] = await loadPunchEntries(
+    executor,
+    [await getPunch(executor, punchId)],
+    now,
+  );
+  return entry;
 }

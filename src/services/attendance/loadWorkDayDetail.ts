@@ -1,27 +1,20 @@
 import type { SqlExecutor } from '@/data/database';
 import type { PayRules } from '@/domain/attendance/payRules';
 import type { PunchEntry } from '@/domain/attendance/punchLog';
-import type { BreakOverride, Punch, WorkDay } from '@/domain/attendance/types';
+import type { BreakOverride, WorkDay } from '@/domain/attendance/types';
 import type { WorkDayKey } from '@/domain/attendance/workDayKey';
 
 import { listBreakOverrides } from '@/data/breakOverrideRepository';
 import { listLeaveTaken } from '@/data/leaveTakenRepository';
 import { listPayRules } from '@/data/payRulesRepository';
-import { listLoggedPunches } from '@/data/punchLogRepository';
-import {
-  comparePunches,
-  CONTINUATION_GAP_MS,
-} from '@/domain/attendance/pairPunches';
+import { comparePunches } from '@/domain/attendance/pairPunches';
 import { createRulesSelector } from '@/domain/attendance/payRules';
-import {
-  buildVoidedEntry,
-  getPunchDate,
-  listPunchEntries,
-} from '@/domain/attendance/punchLog';
+import { listPunchEntries } from '@/domain/attendance/punchLog';
 import { sumLeaveDays } from '@/domain/leave/leaveDays';
-import { addDays, getDayRange } from '@/domain/time/dates';
+import { getDayRange } from '@/domain/time/dates';
 
 import { findWorkDay } from './findWorkDay';
+import { loadVoidedEntries } from './loadPunchEntries';
 
 export interface WorkDayDetail extends WorkDayKey {
   /** Oldest first. */
@@ -33,33 +26,6 @@ export interface WorkDayDetail extends WorkDayKey {
   hasBreakOverride: boolean;
   leaveDays: number;
   rules: PayRules;
-}
-
-/** Returns true when `punch` is close enough to a session of `day` to have been part of it. */
-function isNearSession(day: WorkDay, { rawTime }: Punch): boolean {
-  return day.sessions.some(({ expiryTime, outPunch }) =>
-    outPunch
-      ? rawTime < outPunch.rawTime + CONTINUATION_GAP_MS
-      : rawTime <= expiryTime,
-  );
-}
-
-/** Resolves the voided punches of `date`, and those of its night shift on the next date. */
-async function loadVoidedEntries(
-  executor: SqlExecutor,
-  { date, employeeId }: WorkDayKey,
-  day: WorkDay | null,
-): Promise<PunchEntry[]> {
-  const range = { endDate: addDays(date, 1), startDate: date };
-  const punches = await listLoggedPunches(executor, { employeeId, range });
-  return punches
-    .filter(({ voidedAt }) => voidedAt !== null)
-    .filter(
-      (punch) =>
-        getPunchDate(punch) === date ||
-        (day !== null && isNearSession(day, punch)),
-    )
-    .map((punch) => buildVoidedEntry(punch, date));
 }
 
 export async function loadWorkDayDetail(
@@ -79,7 +45,7 @@ export async function loadWorkDayDetail(
   const selectRules = createRulesSelector(await listPayRules(executor));
   const entries = [
     ...(day ? listPunchEntries(day) : []),
-    ...(await loadVoidedEntries(executor, key, day)),
+    ...(await loadVoidedEntries(executor, [employeeId], range, now)),
   ].sort((left, right) => comparePunches(left.punch, right.punch));
   return {
     breakOverrides,

@@ -6,7 +6,7 @@ import type { AppServices } from '@/services/appServices';
 
 import { getPunch, listPunches } from '@/data/punchRepository';
 import { getSettings } from '@/data/settingsRepository';
-import { loadPunchEntries } from '@/services/attendance/loadPunchEntries';
+import { loadPunchEntry } from '@/services/attendance/loadPunchEntries';
 import {
   storeManualPunch,
   storePunchEdit,
@@ -14,6 +14,7 @@ import {
 } from '@/services/attendance/punchWrites';
 import { UserError } from '@/utils/errors';
 
+import { carryBreakOverrides } from './carryBreakOverrides';
 import { resolvePunchTime } from './resolvePunchTime';
 
 type Services = Pick<AppServices, 'clock' | 'database'>;
@@ -46,21 +47,26 @@ export function addPunch(
     }
     const { mode } = await getSettings(transaction);
     const now = clock.getTime();
-    const punch = await storeManualPunch(
+    const { id } = await carryBreakOverrides(
       transaction,
-      { ...time, deviceMode: mode, employeeId, type },
-      { correctedAt: now, reason },
+      { ...time, employeeId, now },
+      () =>
+        storeManualPunch(
+          transaction,
+          { ...time, deviceMode: mode, employeeId, type },
+          { correctedAt: now, reason },
+        ),
     );
-    const [{ workDate }] = await loadPunchEntries(transaction, [punch], now);
+    const { workDate } = await loadPunchEntry(transaction, id, now);
     return { date: workDate, employeeId };
   });
 }
 
-/** Changes the type, date or time of a punch. Its employee never changes. */
+/** Changes the type, date or time of a punch, and resolves its work day. Its employee never changes. */
 export function editPunch(
   { clock, database }: Services,
   { punchId, ...fields }: PunchFields & { punchId: number },
-): Promise<void> {
+): Promise<WorkDayKey> {
   const { reason, type } = fields;
   return database.runTransaction(async (transaction) => {
     const punch = await getCorrectablePunch(transaction, punchId);
@@ -68,12 +74,17 @@ export function editPunch(
     if (type === punch.type && time.rawTime === punch.rawTime) {
       throw new UserError('Change the type, the date or the time first.');
     }
-    await storePunchEdit(
-      transaction,
-      punch,
-      { ...time, type },
-      { correctedAt: clock.getTime(), reason },
+    const now = clock.getTime();
+    await carryBreakOverrides(transaction, { ...punch, now }, () =>
+      storePunchEdit(
+        transaction,
+        punch,
+        { ...time, type },
+        { correctedAt: now, reason },
+      ),
     );
+    const { workDate } = await loadPunchEntry(transaction, punchId, now);
+    return { date: workDate, employeeId: punch.employeeId };
   });
 }
 
@@ -83,9 +94,9 @@ export function voidPunch(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     const punch = await getCorrectablePunch(transaction, punchId);
-    await storePunchVoid(transaction, punch, {
-      correctedAt: clock.getTime(),
-      reason,
-    });
+    const now = clock.getTime();
+    await carryBreakOverrides(transaction, { ...punch, now }, () =>
+      storePunchVoid(transaction, punch, { correctedAt: now, reason }),
+    );
   });
 }

@@ -9,8 +9,7 @@ import type {
 
 import { listBreakOverrides } from '@/data/breakOverrideRepository';
 import { listPunchCorrections } from '@/data/punchCorrectionRepository';
-import { listVoidedPunches } from '@/data/reportRepository';
-import { getPunchDate } from '@/domain/attendance/punchLog';
+import { loadVoidedEntries } from '@/services/attendance/loadPunchEntries';
 import { groupByEmployee, groupItems } from '@/utils/collections';
 
 import { loadEmployeeReports } from './loadEmployeeReports';
@@ -50,18 +49,22 @@ export function loadAuditedReports(
       range,
       exportedAt,
     );
-    const voidedPunches = await listVoidedPunches(
+    const voidedEntries = await loadVoidedEntries(
       transaction,
       employeeIds,
       range,
+      exportedAt,
     );
-    const voidedPunchesByEmployee = groupByEmployee(voidedPunches);
+    const voidedEntriesByEmployee = groupItems(
+      voidedEntries,
+      ({ punch }) => punch.employeeId,
+    );
     const overridesByEmployee = groupByEmployee(
       await listBreakOverrides(transaction, employeeIds, range),
     );
     const correctionsByEmployee = await loadCorrectionsByEmployee(transaction, [
       ...reports.flatMap(listEditedPunches),
-      ...voidedPunches,
+      ...voidedEntries.map(({ punch }) => punch),
     ]);
     return reports.map((report) => {
       const { id } = report.employee;
@@ -69,10 +72,9 @@ export function loadAuditedReports(
         ...report,
         breakOverrides: overridesByEmployee.get(id) ?? [],
         corrections: correctionsByEmployee.get(id) ?? [],
-        voidedPunches: (voidedPunchesByEmployee.get(id) ?? []).map((punch) => ({
-          date: getPunchDate(punch),
-          punch,
-        })),
+        voidedPunches: (voidedEntriesByEmployee.get(id) ?? []).map(
+          ({ punch, workDate }) => ({ date: workDate, punch }),
+        ),
       };
     });
   });

@@ -25,7 +25,6 @@ export type ExportColumn<Row> = { header: string; width: number } & (
 export interface AuditedReport extends EmployeeReport {
   breakOverrides: BreakOverride[];
   corrections: PunchCorrection[];
-  /** A voided punch is in no work day, so `date` is its own local date. */
   voidedPunches: DatedPunch[];
 }
 
