@@ -15,6 +15,7 @@ import {
 import { formatDate, formatDateRange } from '@/domain/time/format';
 
 const MAX_PERIOD_DAY_COUNT = 366;
+const MIN_MONTH_DAY_COUNT = 28;
 
 /** A twice-monthly payroll runs from the 1st to the 15th, and from the 16th to the month's end. */
 const FIRST_HALF_DAY_COUNT = 15;
@@ -77,8 +78,23 @@ function isWholeMonths({ endDate, startDate }: DateRange): boolean {
   );
 }
 
-function getStepUnit(range: DateRange): ReportPeriod['stepUnit'] {
-  if (isWholeMonths(range)) {
+/** Returns true for the 26th to the 25th, unless February makes that four whole weeks. */
+function isMonthlyCycle(range: DateRange, weekStartDay: number): boolean {
+  const { day, weekday } = parseDate(range.startDate);
+  const isWholeWeeks =
+    weekday === weekStartDay && countDays(range) === MIN_MONTH_DAY_COUNT;
+  return (
+    day <= MIN_MONTH_DAY_COUNT &&
+    !isWholeWeeks &&
+    addMonths(range.startDate, 1) === addDays(range.endDate, 1)
+  );
+}
+
+function getStepUnit(
+  range: DateRange,
+  weekStartDay: number,
+): ReportPeriod['stepUnit'] {
+  if (isWholeMonths(range) || isMonthlyCycle(range, weekStartDay)) {
     return 'month';
   }
   return isHalfMonth(range) ? 'halfMonth' : 'day';
@@ -98,7 +114,7 @@ export function resolvePeriod(
     month: getMonthRange(includedDate),
     week: getWeekRange(includedDate, weekStartDay),
   }[kind];
-  return { kind, range, stepUnit: getStepUnit(range) };
+  return { kind, range, stepUnit: getStepUnit(range, weekStartDay) };
 }
 
 function stepRange({ range, stepUnit }: ReportPeriod, step: -1 | 1): DateRange {

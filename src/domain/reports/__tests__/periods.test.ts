@@ -80,6 +80,12 @@ describe('stepPeriod', () => {
     expect(range.endDate).toBe(expectedEndDate);
   });
 
+  it('keeps a cycle from the 26th to the 25th', () => {
+    const period = buildCustomPeriod('2027-01-26', '2027-02-25');
+
+    expect(stepPeriod(period, 1).range.endDate).toBe('2027-03-25');
+  });
+
   it('keeps four weeks after a step on which they fill February', () => {
     const february = stepPeriod(
       buildCustomPeriod('2027-01-04', '2027-01-31'),
