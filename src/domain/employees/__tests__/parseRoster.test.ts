@@ -101,3 +101,9 @@ describe('headings', () => {
     expect(rows).toStrictEqual([{ code: '1', name: 'Sukarno' }]);
   });
 });
+
+it('reads a pasted name that starts with a quoted nickname', () => {
+  expect(parseRoster('Code\tName\n47\t"Lalo" Ochoa').rows).toEqual([
+    { code: '47', name: '"Lalo" Ochoa' },
+  ]);
+});

@@ -58,7 +58,7 @@ describe('an unreadable file', () => {
     ],
     [
       'text after a quote',
-      'Code,Name\n1,"Lalo" Ochoa\n2,"Hana"',
+      'Code,Name\n1,"Ochoa, Lalo" Jr\n2,"Hana"',
       2,
       /quote.*Lalo/,
     ],

@@ -125,3 +125,19 @@ describe('expiry dates', () => {
     expect(entries[0].row.leave?.expiresOn).toBe('2027-01-04');
   });
 });
+
+it('reads a "Leave remaining" column', () => {
+  const { rows } = parseRoster(
+    'Code,Name,Leave remaining,Expires\n1,Ana,5,2027-12-31',
+  );
+
+  expect(rows).toMatchObject([{ leave: { days: 5 } }]);
+});
+
+it('refuses leave expiry dates without a recognised column of days', () => {
+  const { errors } = parseRoster(
+    'Code,Name,Days,Leave expiry\n1,Ana,5,2027-12-31',
+  );
+
+  expect(errors[0].message).toContain('no leave days column');
+});

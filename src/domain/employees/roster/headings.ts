@@ -31,7 +31,8 @@ const HEADING_PATTERNS = {
   lastName: [`(${PERSON})?(last|family|sur)names?`, 'legallastname|last|lname'],
   leaveDays: [
     `${LEAVE}days?|days(of)?${LEAVE}`,
-    `${LEAVE}(allowance|balance|entitlement)(days)?`,
+    `${LEAVE}(days)?(allowance|balance|entitlement|left|remaining)(days)?`,
+    `remaining${LEAVE}(days)?`,
     LEAVE,
   ],
   /** Usually the full name, but beside only a first name or only a last name it can be the other part. */

@@ -23,6 +23,16 @@ function trimQuotedCells(text: string, delimiter: Delimiter): string {
   return text.replaceAll(quotedCellPattern, '$1$2');
 }
 
+/** A spreadsheet copies the cell `"Lalo" Ochoa` as it is, which CSV would read as a broken quoted cell. */
+function escapeLeadingQuotes(text: string, delimiter: Delimiter): string {
+  const plainText = `[^"\n${delimiter}]+`;
+  const cellPattern = new RegExp(
+    `(^|[${delimiter}])"(${plainText})"(${plainText})(?=[${delimiter}]|$)`,
+    'gm',
+  );
+  return text.replaceAll(cellPattern, '$1"""$2""$3"');
+}
+
 function countLineBreaks(cell: string): number {
   return cell.match(/\n/g)?.length ?? 0;
 }
@@ -35,7 +45,8 @@ export function readRecords(
 ): CsvTable {
   const table: CsvTable = { quoteErrorLine: null, records: [] };
   let line = 1;
-  Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
+  const trimmedText = trimQuotedCells(text, delimiter);
+  Papa.parse<string[]>(escapeLeadingQuotes(trimmedText, delimiter), {
     delimiter,
     newline: '\n',
     step({ data: rawCells, errors }, parser) {

@@ -107,12 +107,27 @@ function createMissingColumnError(
   );
 }
 
+/** Only the most certain headings name leave. A plain “Expiry” can be that of a permit. */
+function hasLeaveExpiries(table: RosterTable, columnIndex: number): boolean {
+  return (
+    matchHeading(table.header.cells[columnIndex])?.rank === 0 &&
+    hasValues(table, columnIndex)
+  );
+}
+
 function findLeaveColumns(table: RosterTable): RosterColumns['leave'] {
   const days = findColumn(table, 'leaveDays');
+  const expiry = findColumn(table, 'expiry');
+  if (days === null && expiry !== null && hasLeaveExpiries(table, expiry)) {
+    throw createMissingColumnError(
+      table,
+      'leave days',
+      `Head that column “Leave days”, or remove ${quoteValue(table.header.cells[expiry])}.`,
+    );
+  }
   if (days === null || !hasValues(table, days)) {
     return null;
   }
-  const expiry = findColumn(table, 'expiry');
   if (expiry === null) {
     throw createMissingColumnError(
       table,
