@@ -7,12 +7,17 @@ import {
   hasEmployeeHistory,
   listEmployeesById,
 } from '@/data/employeeRepository';
+import { listLeaveTaken } from '@/data/leaveTakenRepository';
 import { sumRemainingDays } from '@/domain/leave/grantUsage';
+import { sumLeaveDays } from '@/domain/leave/leaveDays';
+import { addDays, ALL_DATES } from '@/domain/time/dates';
 import { loadCurrentShift } from '@/services/attendance/loadCurrentShifts';
 import { loadGrantUsages } from '@/services/leave/loadGrantUsages';
 
 export interface EmployeeOverview {
   employee: Employee;
+  /** Booked for dates after today. */
+  futureLeaveDays: number;
   hasHistory: boolean;
   leaveBalanceDays: number;
   shift: CurrentShift;
@@ -30,8 +35,13 @@ export async function loadEmployeeOverview(
     return null;
   }
   const grantUsages = await loadGrantUsages(executor, [employeeId]);
+  const futureLeave = await listLeaveTaken(executor, [employeeId], {
+    ...ALL_DATES,
+    startDate: addDays(now.date, 1),
+  });
   return {
     employee,
+    futureLeaveDays: sumLeaveDays(futureLeave),
     hasHistory: await hasEmployeeHistory(executor, employeeId),
     leaveBalanceDays: sumRemainingDays(grantUsages, now.date),
     shift: await loadCurrentShift(executor, employeeId, now),

@@ -4,6 +4,7 @@ import type { AppServices } from '@/services/appServices';
 import {
   deleteLeaveTaken,
   insertLeaveTaken,
+  listLeaveTaken,
 } from '@/data/leaveTakenRepository';
 import { allocateLeave, findRefusalReason } from '@/domain/leave/leaveRequest';
 import { getDayRange } from '@/domain/time/dates';
@@ -45,6 +46,27 @@ export function cancelLeave(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await deleteLeaveTaken(transaction, employeeId, date);
+    await refreshFlagIndex(transaction, employeeId, date);
+  });
+}
+
+/** Keeps half of the leave on `date`. Cancelling and booking again is refused once the date is punched. */
+export function shortenLeave(
+  { database }: Pick<AppServices, 'database'>,
+  employeeId: string,
+  date: string,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const charges = await listLeaveTaken(
+      transaction,
+      [employeeId],
+      getDayRange(date),
+    );
+    await deleteLeaveTaken(transaction, employeeId, date);
+    await insertLeaveTaken(
+      transaction,
+      charges.slice(0, 1).map((charge) => ({ ...charge, days: 0.5 })),
+    );
     await refreshFlagIndex(transaction, employeeId, date);
   });
 }

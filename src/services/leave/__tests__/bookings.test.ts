@@ -5,7 +5,7 @@ import { seedGrant } from '@test/builders/leave';
 import { limitDiskSpace, MULTI_PAGE_TEXT } from '@test/faults/fullDisk';
 import { listAtomicityViolations } from '@test/faults/statementFailures';
 
-import { cancelLeave, takeLeave } from '../bookings';
+import { cancelLeave, shortenLeave, takeLeave } from '../bookings';
 import { loadLeaveBalances } from '../loadLeaveBalances';
 
 const MONDAY = '2027-01-11';
@@ -141,6 +141,19 @@ describe('a booked day', () => {
   beforeEach(async () => {
     await addGrant();
     await bookLeave(MONDAY);
+  });
+
+  it('can be shortened to half a day after a punch', async () => {
+    await seedPunches(
+      kiosk,
+      employeeId,
+      `in ${MONDAY} 09:00`,
+      `out ${MONDAY} 13:00`,
+    );
+
+    await shortenLeave(kiosk, employeeId, MONDAY);
+
+    expect(await getSummary(MONDAY)).toMatchObject({ balanceDays: 9.5 });
   });
 
   it('returns to the balance when it is cancelled', async () => {
