@@ -11,7 +11,7 @@
     <link rel="stylesheet" href="./preview.css" />
   </head>
   <body>
-    <div id="app"></div>
+    <div id="app"><p class="loading">Loading the Clockface preview…</p></div>
     <div id="panel" popover="manual"></div>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -48,6 +48,12 @@ textarea {
   overflow: hidden;
 }
 
+.loading {
+  color: #b0bec5;
+  font-family: Montserrat-Medium, sans-serif;
+  margin: auto;
+}
+
 .camera-view {
   height: 100%;
   inset: 0;

@@ -1,6 +1,7 @@
 import type { PreviewControls } from '../device/types';
 
 import { deviceState, updateDeviceState } from '../device/deviceState';
+import { seedName } from '../device/launchOptions';
 import { createObservable } from '../device/observable';
 
 /** An array is a chosen video, or chosen images. */
@@ -10,6 +11,10 @@ async function selectInitialSource(): Promise<CameraSource> {
   const { cameraSource: savedSource } = deviceState.getValue();
   if (savedSource !== 'automatic') {
     return savedSource;
+  }
+  // A webcam would match nobody in a demo workplace, whose faces are simulated.
+  if (seedName !== 'empty') {
+    return 'simulated';
   }
   const devices = await navigator.mediaDevices.enumerateDevices();
   return devices.some(({ kind }) => kind === 'videoinput')

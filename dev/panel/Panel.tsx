@@ -26,7 +26,9 @@ export function Panel() {
         className="handle"
         onClick={() => setIsOpen(true)}
         title="Preview controls"
-      />
+      >
+        Preview controls
+      </button>
     );
   }
   return (

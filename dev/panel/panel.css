@@ -116,15 +116,17 @@ html {
     gap: 4px;
   }
 
-  /* It fits in the margin that every screen and sheet leaves at its edge. */
+  /* It fits in the margin that every screen leaves at its edge. */
   .handle {
-    background: #5c7aea;
+    background: #4c68d8;
     border: 0;
     border-radius: 8px 0 0 8px;
     display: block;
-    height: 56px;
-    padding: 0;
-    width: 8px;
+    color: #fff;
+    font-size: 10px;
+    line-height: 14px;
+    padding: 8px 0;
+    writing-mode: vertical-rl;
   }
 }
 

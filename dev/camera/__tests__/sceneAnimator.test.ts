@@ -2,7 +2,7 @@ import type { Clip } from '@test/face/scenes';
 
 import { TURN_PROMPTS } from '@/components/organisms/camera/facePrompts';
 
-import { holdScene } from '@test/face/scenes';
+import { repeatScene } from '@test/face/scenes';
 import { ALICE, startRecognition } from '@test/face/startRecognition';
 
 import { createSceneAnimator } from '../sceneAnimator';
@@ -18,7 +18,7 @@ describe('createSceneAnimator', () => {
   it('passes the standard photo check by blinking', async () => {
     const { playClip } = await startRecognition();
 
-    const state = await playClip(animateClip(holdScene(ALICE, FRAME_COUNT)));
+    const state = await playClip(animateClip(repeatScene(ALICE, FRAME_COUNT)));
 
     expect(state.isLive).toBe(true);
   });
@@ -27,7 +27,7 @@ describe('createSceneAnimator', () => {
     const { playClip } = await startRecognition({ livenessLevel: 'strict' });
 
     const state = await playClip(
-      animateClip(holdScene(ALICE, FRAME_COUNT), TURN_PROMPTS.left),
+      animateClip(repeatScene(ALICE, FRAME_COUNT), TURN_PROMPTS.left),
     );
 
     expect(state.isLive).toBe(true);
@@ -38,8 +38,8 @@ describe('createSceneAnimator', () => {
 
     const state = await playClip(
       animateClip([
-        ...holdScene(ALICE, FRAME_COUNT),
-        ...holdScene({ ...ALICE, isPhoto: true }, FRAME_COUNT),
+        ...repeatScene(ALICE, FRAME_COUNT),
+        ...repeatScene({ ...ALICE, isPhoto: true }, FRAME_COUNT),
       ]),
     );
 
