@@ -1,3 +1,4 @@
+import { openFirstEmployee } from './flows/employees';
 import { EMPLOYEE_WITH_GRANT, getCalendarDay, openLeave } from './flows/leave';
 import { expect, test } from './support/fixtures';
 
@@ -79,6 +80,30 @@ test.describe('with a 10-day grant', () => {
     await expect(page.getByLabel('11 days left')).toBeVisible();
   });
 
+  test('a booked day can be shortened to half a day', async ({
+    device,
+    page,
+  }) => {
+    await getCalendarDay(device, 'Friday 22 January').click();
+    await device.pressButton('Take Leave');
+
+    await device.pressButton('Cancel leave');
+    await device.pressButton('Make it a half day instead');
+
+    await expect(page.getByLabel('9.5 days left')).toBeVisible();
+  });
+
+  test('the default expiry follows the start date', async ({
+    device,
+    page,
+  }) => {
+    await device.pressButton('Add a grant');
+
+    await device.pickDateTime('Valid from', '2028-01-01');
+
+    await expect(page.getByLabel('Expires on: 31 Dec 2028')).toBeVisible();
+  });
+
   test('an unused grant can be removed', async ({ device, page }) => {
     await device.pressButton('Grants (1)');
     await device.pressButton(/^10 days/);
@@ -117,4 +142,19 @@ test('the owner of a personal device takes leave without the admin PIN', async (
   await device.pressButton('Take Leave');
 
   await expect(page.getByText('Leave already taken on 22 Jan')).toBeVisible();
+});
+
+test('deleting an employee warns about their future leave', async ({
+  device,
+  page,
+}) => {
+  await openFirstEmployee(device, {
+    employees: [{ ...EMPLOYEE_WITH_GRANT, leave: [{ date: '2027-01-22' }] }],
+  });
+
+  await device.pressButton('Delete employee');
+
+  await expect(
+    page.getByText('1 day of leave booked after today'),
+  ).toBeVisible();
 });

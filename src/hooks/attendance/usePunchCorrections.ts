@@ -38,17 +38,14 @@ export function usePunchPreview(draft: PunchDraft, editedPunch?: Punch) {
   });
 }
 
-/** Edits the punch with `punchId`, or adds a punch and resolves its work day. */
+/** Edits the punch with `punchId`, or adds a punch, and resolves its work day. */
 export function useSavePunch(punchId: number | undefined) {
   const services = useServices();
   return useMutation({
-    async mutationFn(fields: PunchFields) {
-      if (punchId === undefined) {
-        return addPunch(services, fields);
-      }
-      await editPunch(services, { ...fields, punchId });
-      return null;
-    },
+    mutationFn: (fields: PunchFields) =>
+      punchId === undefined
+        ? addPunch(services, fields)
+        : editPunch(services, { ...fields, punchId }),
   });
 }
 

@@ -7,7 +7,11 @@ import { useServices } from '@/context/services';
 
 import { insertLeaveGrant } from '@/data/leaveGrantRepository';
 import { setGrantListExpanded } from '@/data/uiStateRepository';
-import { cancelLeave, takeLeave } from '@/services/leave/bookings';
+import {
+  cancelLeave,
+  shortenLeave,
+  takeLeave,
+} from '@/services/leave/bookings';
 import { correctGrant, removeGrant } from '@/services/leave/grants';
 
 export function useTakeLeave(employeeId: string) {
@@ -23,6 +27,13 @@ export function useCancelLeave(employeeId: string) {
   return useMutation({
     meta: { hasInlineError: true },
     mutationFn: (date: string) => cancelLeave(services, employeeId, date),
+  });
+}
+
+export function useShortenLeave(employeeId: string) {
+  const services = useServices();
+  return useMutation({
+    mutationFn: (date: string) => shortenLeave(services, employeeId, date),
   });
 }
 

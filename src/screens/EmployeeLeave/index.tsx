@@ -10,7 +10,7 @@ import { QueryContent } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
 import { summarizeLeave } from '@/domain/leave/summarizeLeave';
-import { getMonthRange } from '@/domain/time/dates';
+import { getMonthRange, isDateInRange } from '@/domain/time/dates';
 
 import { BalanceCard } from './BalanceCard';
 import { GrantList } from './GrantList';
@@ -47,11 +47,11 @@ export function EmployeeLeaveScreen({
       footer={
         leaveQuery.data && (
           <LeaveActions
+            balanceDate={isDateInRange(today, month) ? today : month.startDate}
             days={length === 'full' ? 1 : 0.5}
             employeeId={employeeId}
             records={leaveQuery.data.records}
             selectedDate={selectedDate}
-            today={today}
           />
         )
       }

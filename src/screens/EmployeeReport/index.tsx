@@ -57,8 +57,11 @@ export function EmployeeReportScreen({
                 title="No hours in this period"
               />
             }
-            onPressDay={({ date }) =>
-              navigation.navigate('WorkDay', { date, employeeId })
+            onPressDay={({ date, workDay }) =>
+              navigation.navigate(workDay ? 'WorkDay' : 'EmployeeLeave', {
+                date,
+                employeeId,
+              })
             }
             range={range}
           >

@@ -8,12 +8,7 @@ import { useLocalNow } from '@/hooks/clock/useLocalNow';
 import { useRemoveGrant, useSaveGrant } from '@/hooks/leave/useLeaveMutations';
 
 import { Button, LinkButton } from '@/components/atoms';
-import {
-  ErrorNotice,
-  FormDateTimeField,
-  FormTextField,
-  Notice,
-} from '@/components/molecules';
+import { ErrorNotice, FormTextField, Notice } from '@/components/molecules';
 import { ConfirmDialog, UnsavedChangesGuard } from '@/components/organisms';
 import { ScreenLayout } from '@/components/templates';
 
@@ -21,6 +16,7 @@ import { grantSchema } from '@/domain/leave/schemas';
 import { formatCount } from '@/utils/text';
 
 import { getDefaultValues } from './defaultValues';
+import { ValidityFields } from './ValidityFields';
 
 export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
   const { employeeId, grant } = route.params;
@@ -55,19 +51,7 @@ export function GrantFormScreen({ route }: ScreenProps<'GrantForm'>) {
         name="days"
         unit="days"
       />
-      <FormDateTimeField
-        control={control}
-        label="Valid from"
-        mode="date"
-        name="grantedOn"
-      />
-      <FormDateTimeField
-        control={control}
-        hint="The last day on which this leave can be taken."
-        label="Expires on"
-        mode="date"
-        name="expiresOn"
-      />
+      <ValidityFields control={control} />
       {grant && grant.usedDays > 0 && (
         <Notice
           message={`With ${formatCount(grant.usedDays, 'day')} used, this grant can be corrected but not removed.`}

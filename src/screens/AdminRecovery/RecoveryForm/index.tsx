@@ -31,7 +31,11 @@ export function RecoveryForm({ onAccepted }: { onAccepted: () => void }) {
         if (result.status === 'accepted') {
           onAccepted();
         } else if (result.status === 'rejected') {
-          const tries = formatCount(result.remainingTryCount, 'try', 'tries');
+          const tries = formatCount(
+            result.remainingAttemptCount,
+            'try',
+            'tries',
+          );
           setError('code', { message: `Wrong code. ${tries} left.` });
         }
       },

@@ -1,7 +1,9 @@
 import type { VerifiedBackup } from '@/hooks/backup/useBackupImport';
 
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 
+import { useSettings } from '@/context/settings';
 import { useImportBackup } from '@/hooks/backup/useBackupImport';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
@@ -27,6 +29,9 @@ export function SummaryStep({
   const navigation = useAppNavigation();
   const { mutation, progress } = useImportBackup(adminPin, onImported);
   const [isConfirming, setIsConfirming] = useState(false);
+  const { lastBackupAt } = useSettings();
+  const [initialBackupAt] = useState(lastBackupAt);
+  const isBackedUp = lastBackupAt !== initialBackupAt && mutation.isIdle;
   const isReplacing = adminPin === undefined;
   const hasRecords =
     summary.deviceCounts.employeeCount > 0 || summary.lostPunchCount > 0;
@@ -35,7 +40,14 @@ export function SummaryStep({
     <ScreenLayout
       footer={
         <>
-          {hasRecords && (
+          {isBackedUp && (
+            <Notice
+              icon={CircleCheck}
+              message="This device is backed up."
+              tone="success"
+            />
+          )}
+          {hasRecords && !isBackedUp && (
             <Button
               label="Back up this device first"
               onPress={() => navigation.navigate('BackupExport')}

@@ -7,15 +7,15 @@ import { useSetEmployeeActive } from '@/hooks/employees/useEmployeeMutations';
 import { SwitchRow } from '@/components/molecules';
 import { ConfirmDialog } from '@/components/organisms';
 
-import { ClockedInNotice } from '../ClockedInNotice';
+import { OpenRecordNotices } from '../OpenRecordNotices';
 
 export function ActiveRow({ overview }: { overview: EmployeeOverview }) {
-  const { employee, shift } = overview;
+  const { employee, futureLeaveDays, shift } = overview;
   const activeMutation = useSetEmployeeActive(employee.id);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function requestChange(isActive: boolean) {
-    if (!isActive && shift.status === 'working') {
+    if (!isActive && (shift.status === 'working' || futureLeaveDays > 0)) {
       setIsConfirming(true);
     } else {
       activeMutation.mutate(isActive);
@@ -43,7 +43,7 @@ export function ActiveRow({ overview }: { overview: EmployeeOverview }) {
           onConfirm={confirmDeactivation}
           title="Deactivate this employee?"
         >
-          <ClockedInNotice name={employee.name} />
+          <OpenRecordNotices overview={overview} />
         </ConfirmDialog>
       )}
     </>

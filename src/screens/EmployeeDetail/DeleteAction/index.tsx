@@ -12,7 +12,7 @@ import { ConfirmDialog, showSuccessBanner } from '@/components/organisms';
 
 import { OWNER_RESTRICTION_MESSAGE } from '@/domain/employees/labels';
 
-import { ClockedInNotice } from '../ClockedInNotice';
+import { OpenRecordNotices } from '../OpenRecordNotices';
 
 function describeDeletion({ employee, hasHistory }: EmployeeOverview): string {
   return hasHistory
@@ -21,7 +21,7 @@ function describeDeletion({ employee, hasHistory }: EmployeeOverview): string {
 }
 
 export function DeleteAction({ overview }: { overview: EmployeeOverview }) {
-  const { employee, shift } = overview;
+  const { employee } = overview;
   const navigation = useAppNavigation();
   const isOwner = useSettings().ownerEmployeeId === employee.id;
   const [isConfirming, setIsConfirming] = useState(false);
@@ -53,9 +53,7 @@ export function DeleteAction({ overview }: { overview: EmployeeOverview }) {
           onConfirm={deleteMutation.mutate}
           title="Delete this employee?"
         >
-          {shift.status === 'working' && (
-            <ClockedInNotice name={employee.name} />
-          )}
+          <OpenRecordNotices overview={overview} />
         </ConfirmDialog>
       )}
     </>

@@ -20,19 +20,20 @@ interface LeaveActionsProps {
   employeeId: string;
   records: LeaveRecords;
   selectedDate: string | null;
-  today: string;
+  /** Decides the balance while no date is selected. */
+  balanceDate: string;
 }
 
 function findDisabledReason({
+  balanceDate,
   days,
   records,
   selectedDate,
-  today,
 }: LeaveActionsProps) {
   if (selectedDate !== null) {
     return findRefusalReason({ date: selectedDate, days }, records);
   }
-  return sumRemainingDays(records.grants, today) === 0
+  return sumRemainingDays(records.grants, balanceDate) === 0
     ? NO_BALANCE_REASON
     : 'Choose a date in the calendar';
 }
@@ -57,7 +58,11 @@ export function LeaveActions(props: LeaveActionsProps) {
       {disabledReason !== null && <DisabledReason reason={disabledReason} />}
       <ButtonRow>
         {date !== null && records.leaveDaysByDate.has(date) && (
-          <CancelLeaveButton date={date} employeeId={employeeId} />
+          <CancelLeaveButton
+            date={date}
+            employeeId={employeeId}
+            records={records}
+          />
         )}
         <Button
           isBusy={bookingMutation.isPending}

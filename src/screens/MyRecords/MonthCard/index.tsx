@@ -26,7 +26,10 @@ export function MonthCard({ balanceDays, range, report }: MonthCardProps) {
       <StatRow
         stats={[
           workedStat,
-          { label: 'Days', value: formatNumber(figures.workedDayCount) },
+          {
+            label: figures.workedDayCount === 1 ? 'Day' : 'Days',
+            value: formatNumber(figures.workedDayCount),
+          },
           {
             label: 'Leave days left',
             tone: 'link',

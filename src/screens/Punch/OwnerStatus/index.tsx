@@ -1,4 +1,5 @@
 import type { CurrentShift } from '@/domain/attendance/currentShift';
+import type { ShiftStatus } from '@/services/punch/loadShiftStatus';
 
 import { StyleSheet } from 'react-native';
 
@@ -27,6 +28,16 @@ function describeShift(
   }
 }
 
+function describeWorkedTime({
+  shift,
+  suggestedType,
+  workedMin,
+}: ShiftStatus): string {
+  return shift.status === 'working' && suggestedType === 'in'
+    ? 'Forgot to clock out?'
+    : `${formatDurationWithUnits(workedMin)} today`;
+}
+
 export function OwnerStatus({ employeeId }: { employeeId: string }) {
   const navigation = useAppNavigation();
   const { uses24HourClock } = useServices();
@@ -44,7 +55,7 @@ export function OwnerStatus({ employeeId }: { employeeId: string }) {
               {describeShift(status.shift, today, uses24HourClock())}
             </Typography>
             <Typography isTabular tone="mutedText" variant="caption">
-              {formatDurationWithUnits(status.workedMin)} today
+              {describeWorkedTime(status)}
             </Typography>
           </>
         )}

@@ -4,7 +4,7 @@ import { Profiler } from 'react';
 import { App } from '@/App';
 import { updateSettings } from '@/data/settingsRepository';
 import { createKiosk } from '@test/builders/device';
-import { buildBlink, holdScene } from '@test/face/scenes';
+import { buildBlink, repeatScene } from '@test/face/scenes';
 import { createScriptedCamera } from '@test/punch/scriptedCamera';
 import { seedEnrolledEmployee } from '@test/punch/seedFace';
 import { mockBackButton } from '@test/ui/mockBackButton';
@@ -24,7 +24,9 @@ async function renderReadyApp(onRender = jest.fn()) {
 }
 
 async function showAmara() {
-  await act(() => kiosk.playClip([...holdScene(AMARA), ...buildBlink(AMARA)]));
+  await act(() =>
+    kiosk.playClip([...repeatScene(AMARA), ...buildBlink(AMARA)]),
+  );
   await screen.findByText('Hi Amara, tap Clock In');
 }
 
@@ -44,7 +46,7 @@ it('does not render for frames that change nothing', async () => {
   await showAmara();
   onRender.mockClear();
 
-  await act(() => kiosk.playClip(holdScene(AMARA, 30)));
+  await act(() => kiosk.playClip(repeatScene(AMARA, 30)));
 
   expect(onRender).not.toHaveBeenCalled();
 });

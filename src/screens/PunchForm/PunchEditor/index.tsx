@@ -40,7 +40,7 @@ const ADD_REASONS: Record<PunchType, string[]> = {
 };
 
 export function PunchEditor(params: RouteParams['PunchForm']) {
-  const { counterpart, date, editedPunch } = params;
+  const { counterpart, editedPunch } = params;
   const navigation = useAppNavigation();
   const today = useLocalNow().date;
   const saveMutation = useSavePunch(editedPunch?.id);
@@ -52,11 +52,15 @@ export function PunchEditor(params: RouteParams['PunchForm']) {
   const { field: type } = useController({ control, name: 'type' });
   const knownPunch = editedPunch ?? counterpart;
 
-  /** A punch that was added without a day in view opens its day, where its other half can be added. */
+  /** Shows the work day of the saved punch, unless the form was opened from a row of the log. */
   function leaveScreen() {
+    const savedDay = saveMutation.data;
+    const previousRoute = navigation.getState().routes.at(-2);
     showSuccessBanner(isVoided ? 'Punch voided' : 'Punch saved');
-    if (saveMutation.data && !knownPunch && date === undefined) {
-      navigation.replace('WorkDay', saveMutation.data);
+    if (savedDay && previousRoute?.name === 'WorkDay') {
+      navigation.popTo('WorkDay', savedDay);
+    } else if (savedDay && !knownPunch) {
+      navigation.replace('WorkDay', savedDay);
     } else {
       navigation.goBack();
     }
