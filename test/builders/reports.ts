@@ -1,7 +1,7 @@
 import { addDays } from '@/domain/time/dates';
 
 /** Returns the same shift on `dayCount` consecutive dates, in the notation of `parsePunches`. */
-export function describeShifts(
+export function buildShiftDescriptions(
   startDate: string,
   dayCount: number,
   inTime: string,

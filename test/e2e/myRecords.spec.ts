@@ -1,5 +1,5 @@
 import { GRANT_FOR_2027 } from '@test/builders/leave';
-import { describeShifts } from '@test/builders/reports';
+import { buildShiftDescriptions } from '@test/builders/reports';
 import { readSheetTexts } from '@test/reports/readExports';
 
 import { getCalendarDay } from './flows/leave';
@@ -14,13 +14,13 @@ test.beforeEach(async ({ device }) => {
         leave: [{ date: '2027-01-07' }, { date: '2027-02-03' }],
         name: 'Amara Okafor',
         punches: [
-          ...describeShifts('2027-01-11', 1, '08:53', '17:07'),
+          ...buildShiftDescriptions('2027-01-11', 1, '08:53', '17:07'),
           'in 2027-01-12 08:53',
         ],
       },
       {
         name: 'Daniel Kim',
-        punches: describeShifts('2027-01-11', 1, '09:00', '14:00'),
+        punches: buildShiftDescriptions('2027-01-11', 1, '09:00', '14:00'),
       },
     ],
     payRules: { roundUnitMin: 15 },

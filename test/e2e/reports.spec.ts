@@ -1,7 +1,10 @@
 import type { Workplace } from './support/workplace';
 
 import { GRANT_FOR_2027 } from '@test/builders/leave';
-import { describeShifts, PUNCH_SERIES_SQL } from '@test/builders/reports';
+import {
+  buildShiftDescriptions,
+  PUNCH_SERIES_SQL,
+} from '@test/builders/reports';
 import { readCsvRows, readSheetTexts } from '@test/reports/readExports';
 
 import { submitPunch } from './flows/punch';
@@ -20,14 +23,14 @@ const WORKPLACE: Workplace = {
       grants: [GRANT_FOR_2027],
       leave: [{ date: '2027-01-06' }],
       name: 'Amara Okafor',
-      punches: describeShifts('2027-01-04', 2, '09:00', '17:00'),
+      punches: buildShiftDescriptions('2027-01-04', 2, '09:00', '17:00'),
     },
     {
       code: '47',
       name: 'Daniel Kim',
       punches: [
-        ...describeShifts('2026-12-31', 1, '09:00', '12:00'),
-        ...describeShifts('2027-01-11', 1, '09:00', '14:00'),
+        ...buildShiftDescriptions('2026-12-31', 1, '09:00', '12:00'),
+        ...buildShiftDescriptions('2027-01-11', 1, '09:00', '14:00'),
       ],
     },
   ],
@@ -112,7 +115,7 @@ test.describe('totals', () => {
       employees: [
         {
           name: 'Amara Okafor',
-          punches: describeShifts('2027-01-04', 6, '08:00', '17:00'),
+          punches: buildShiftDescriptions('2027-01-04', 6, '08:00', '17:00'),
         },
       ],
       payRules: {

@@ -5,16 +5,16 @@ export type Clip = Partial<Scene>[];
 /** The time between two scenes of a clip. */
 export const FRAME_INTERVAL_MS = 100;
 
-export function holdScene(scene: Partial<Scene>, frameCount = 10): Clip {
+export function repeatScene(scene: Partial<Scene>, frameCount = 10): Clip {
   return Array.from({ length: frameCount }, () => scene);
 }
 
 /** Includes the frames that identifying the evidence takes. */
 export function buildBlink(scene: Partial<Scene>): Clip {
   return [
-    ...holdScene(scene, 3),
+    ...repeatScene(scene, 3),
     { ...scene, areEyesOpen: false },
-    ...holdScene(scene, 3),
+    ...repeatScene(scene, 3),
   ];
 }
 

@@ -2,7 +2,10 @@ import type { Device } from '../e2e/support/device';
 import type { Workplace } from '../e2e/support/workplace';
 
 import { GRANT_FOR_2027 } from '@test/builders/leave';
-import { describeShifts, PUNCH_SERIES_SQL } from '@test/builders/reports';
+import {
+  buildShiftDescriptions,
+  PUNCH_SERIES_SQL,
+} from '@test/builders/reports';
 
 import {
   choosePeriodKind,
@@ -20,19 +23,19 @@ const VARIED_WORKPLACE: Workplace = {
       leave: [{ date: '2027-01-07' }, { date: '2027-01-06', days: 0.5 }],
       name: 'María de los Ángeles Fernández-Villaverde y Montenegro Ochoa',
       punches: [
-        ...describeShifts('2027-01-04', 1, '08:00', '17:00'),
+        ...buildShiftDescriptions('2027-01-04', 1, '08:00', '17:00'),
         'in 2027-01-05 09:02',
-        ...describeShifts('2027-01-06', 1, '09:30', '13:00'),
+        ...buildShiftDescriptions('2027-01-06', 1, '09:30', '13:00'),
         'in 2027-01-08 21:00',
         'out 2027-01-09 07:30',
-        ...describeShifts('2027-01-11', 1, '09:00', '18:00'),
+        ...buildShiftDescriptions('2027-01-11', 1, '09:00', '18:00'),
         'in 2027-01-12 08:53',
       ],
     },
     {
       active: false,
       name: '森川 葵',
-      punches: describeShifts('2027-01-04', 1, '09:00', '13:00'),
+      punches: buildShiftDescriptions('2027-01-04', 1, '09:00', '13:00'),
     },
   ],
   payRules: {

@@ -12,7 +12,7 @@ const LOCKOUT_MS = 5 * MINUTE_MS;
 export type LockoutSubject = 'admin' | 'recovery' | `employee:${string}`;
 
 export type AttemptResult =
-  | { remainingTryCount: number; status: 'rejected' }
+  | { remainingAttemptCount: number; status: 'rejected' }
   | { status: 'accepted' }
   | { status: 'locked' };
 
@@ -84,7 +84,7 @@ export async function loadLockoutTracker(
     }
     await setState(subject, failureCount);
     return {
-      remainingTryCount: MAX_FAILURE_COUNT - failureCount,
+      remainingAttemptCount: MAX_FAILURE_COUNT - failureCount,
       status: 'rejected',
     };
   }

@@ -8,6 +8,7 @@ import {
   listEmployeesById,
   listEmployeesIncludingDeleted,
 } from '@/data/employeeRepository';
+import { isActiveEmployee } from '@/domain/employees/isActiveEmployee';
 import { countDays } from '@/domain/time/dates';
 import { splitIntoBatches } from '@/utils/collections';
 import { yieldToEventLoop } from '@/utils/scheduling';
@@ -37,9 +38,7 @@ export function isReportListed(
   query: ReportQuery,
 ): boolean {
   return (
-    query.employeeIds !== null ||
-    days.length > 0 ||
-    (employee.active && employee.deletedAt === null)
+    query.employeeIds !== null || days.length > 0 || isActiveEmployee(employee)
   );
 }
 

@@ -38,7 +38,7 @@ export function VerifyPinPad({
     }
     playFeedback('failure');
     return result.status === 'rejected'
-      ? `Wrong PIN. ${formatCount(result.remainingTryCount, 'try', 'tries')} left.`
+      ? `Wrong PIN. ${formatCount(result.remainingAttemptCount, 'try', 'tries')} left.`
       : null;
   }
 

@@ -2,7 +2,7 @@ import type { Clip } from '@test/face/scenes';
 
 import { buildGallery, findConflictingEmployee } from '@/face/matching/gallery';
 import { getTemplateVectors } from '@dev/simulation/identityVectors';
-import { holdScene } from '@test/face/scenes';
+import { repeatScene } from '@test/face/scenes';
 import { createSimulatedCamera } from '@test/face/simulatedCamera';
 
 import {
@@ -25,7 +25,7 @@ async function startEnrolment() {
     holdScenes: (scenes: Clip) =>
       playClip(
         session,
-        scenes.flatMap((scene) => holdScene(scene)),
+        scenes.flatMap((scene) => repeatScene(scene)),
       ),
     session,
   };
@@ -102,7 +102,7 @@ describe('createEnrolmentSession', () => {
   it('moves on from a pose that is not reached within 6 s', async () => {
     const { holdScenes } = await startEnrolment();
 
-    expect(await holdScenes(holdScene(FRONT, 7))).toMatchObject({
+    expect(await holdScenes(repeatScene(FRONT, 7))).toMatchObject({
       capturedCount: 2,
       pose: 'right',
     });
@@ -112,7 +112,7 @@ describe('createEnrolmentSession', () => {
     const { holdScenes } = await startEnrolment();
 
     expect(
-      await holdScenes([FRONT, ...holdScene({ identity: null }, 7), FRONT]),
+      await holdScenes([FRONT, ...repeatScene({ identity: null }, 7), FRONT]),
     ).toMatchObject({ capturedCount: 1 });
   });
 

@@ -1,7 +1,7 @@
 import type { Clip } from '@test/face/scenes';
 import type { RecognitionOptions } from '../types';
 
-import { buildBlink, buildTurn, holdScene } from '@test/face/scenes';
+import { buildBlink, buildTurn, repeatScene } from '@test/face/scenes';
 import { ALICE, BOB, startRecognition } from '@test/face/startRecognition';
 import { buildGalleryOf, buildVector } from '@test/face/vectors';
 
@@ -26,8 +26,8 @@ async function collectConfirmedIds(
 
 describe('standard liveness', () => {
   it.each<[string, Clip[]]>([
-    ['a blink after the match', [holdScene(ALICE), buildBlink(ALICE)]],
-    ['a blink before the match', [buildBlink(ALICE), holdScene(ALICE)]],
+    ['a blink after the match', [repeatScene(ALICE), buildBlink(ALICE)]],
+    ['a blink before the match', [buildBlink(ALICE), repeatScene(ALICE)]],
     ['a turn to the left', [buildTurn(ALICE, 30)]],
     ['a turn to the right', [buildTurn(ALICE, -30)]],
   ])('accepts %s', async (_, clips) => {
@@ -35,14 +35,14 @@ describe('standard liveness', () => {
   });
 
   it.each<[string, Clip[]]>([
-    ['a still photo', [holdScene(PHOTO, 50)]],
+    ['a still photo', [repeatScene(PHOTO, 50)]],
     [
       'a photo tilted quickly, which narrows its eyes',
       [
-        holdScene({ ...PHOTO, yawDeg: 50 }),
+        repeatScene({ ...PHOTO, yawDeg: 50 }),
         [PHOTO],
-        holdScene({ ...PHOTO, yawDeg: 50 }),
-        holdScene(PHOTO),
+        repeatScene({ ...PHOTO, yawDeg: 50 }),
+        repeatScene(PHOTO),
       ],
     ],
     [
@@ -51,51 +51,55 @@ describe('standard liveness', () => {
     ],
     [
       'a switch between two photos',
-      [holdScene(ALICE), holdScene({ ...ALICE, yawDeg: 30 }), holdScene(ALICE)],
+      [
+        repeatScene(ALICE),
+        repeatScene({ ...ALICE, yawDeg: 30 }),
+        repeatScene(ALICE),
+      ],
     ],
     [
       "a photo followed by a colleague's blink",
-      [holdScene(PHOTO), buildBlink(BOB), holdScene(PHOTO, 30)],
+      [repeatScene(PHOTO), buildBlink(BOB), repeatScene(PHOTO, 30)],
     ],
     [
       "a photo followed by a colleague's turn",
       [
-        holdScene(PHOTO, 5),
+        repeatScene(PHOTO, 5),
         buildTurn(BOB, 30).slice(0, 8),
-        holdScene(PHOTO, 30),
+        repeatScene(PHOTO, 30),
       ],
     ],
     [
       "a colleague's closed eyes between two views of a photo",
       [
-        holdScene(PHOTO),
+        repeatScene(PHOTO),
         [{ ...BOB, areEyesOpen: false }],
-        holdScene(PHOTO, 30),
+        repeatScene(PHOTO, 30),
       ],
     ],
     [
       "a stranger's blink followed by a photo",
-      [buildBlink({ identity: 'stranger' }), holdScene(PHOTO, 30)],
+      [buildBlink({ identity: 'stranger' }), repeatScene(PHOTO, 30)],
     ],
     [
       'eyes that close while the face moves',
       [
-        holdScene(ALICE),
+        repeatScene(ALICE),
         [{ ...ALICE, areEyesOpen: false, offsetX: 0.1 }],
-        holdScene(ALICE),
+        repeatScene(ALICE),
       ],
     ],
     [
       'eyes that stay closed for a second',
       [
-        holdScene(ALICE),
-        holdScene({ ...ALICE, areEyesOpen: false }),
-        holdScene(ALICE),
+        repeatScene(ALICE),
+        repeatScene({ ...ALICE, areEyesOpen: false }),
+        repeatScene(ALICE),
       ],
     ],
     [
       'a blink in the dark',
-      [buildBlink({ ...ALICE, brightness: 0.1 }), holdScene(ALICE)],
+      [buildBlink({ ...ALICE, brightness: 0.1 }), repeatScene(ALICE)],
     ],
   ])('refuses %s', async (_, clips) => {
     expect(await collectConfirmedIds(clips)).toEqual([]);
@@ -111,7 +115,7 @@ describe('standard liveness', () => {
     await playClip(buildBlink(BOB));
 
     computeEmbedding.mockResolvedValue(alice);
-    const state = await playClip(holdScene(PHOTO, 60));
+    const state = await playClip(repeatScene(PHOTO, 60));
 
     expect(state).toMatchObject({
       employeeId: 'alice',
@@ -142,7 +146,7 @@ describe('strict liveness', () => {
     ['a blink', buildBlink(ALICE)],
   ])('refuses %s', async (_, clip) => {
     expect(
-      await collectConfirmedIds([clip, holdScene(ALICE)], {
+      await collectConfirmedIds([clip, repeatScene(ALICE)], {
         livenessLevel: 'strict',
       }),
     ).toEqual([]);
@@ -161,7 +165,7 @@ describe('strict liveness', () => {
 describe('liveness off', () => {
   it('accepts a face without evidence', async () => {
     expect(
-      await collectConfirmedIds([holdScene(PHOTO)], { livenessLevel: 'off' }),
+      await collectConfirmedIds([repeatScene(PHOTO)], { livenessLevel: 'off' }),
     ).toEqual(['alice']);
   });
 });

@@ -1,12 +1,15 @@
 import { buildGallery } from '@/face/matching/gallery';
-import { buildBlink, holdScene } from '@test/face/scenes';
+import { buildBlink, repeatScene } from '@test/face/scenes';
 import { ALICE, BOB, startRecognition } from '@test/face/startRecognition';
 
 import { NO_FACE_STATE } from '../recognitionSession';
 
 async function recognizeAlice() {
   const recognition = await startRecognition();
-  const state = await recognition.playClip(holdScene(ALICE), buildBlink(ALICE));
+  const state = await recognition.playClip(
+    repeatScene(ALICE),
+    buildBlink(ALICE),
+  );
   return { ...recognition, state };
 }
 
@@ -14,7 +17,7 @@ describe('processFrame', () => {
   it('matches an enrolled employee', async () => {
     const { playClip } = await startRecognition();
 
-    expect(await playClip(holdScene(BOB))).toEqual({
+    expect(await playClip(repeatScene(BOB))).toEqual({
       employeeId: 'bob',
       hint: null,
       isLive: false,
@@ -33,14 +36,14 @@ describe('processFrame', () => {
     const { playClip } = await startRecognition();
 
     expect(
-      await playClip(holdScene({ identity: 'stranger' }, 50)),
+      await playClip(repeatScene({ identity: 'stranger' }, 50)),
     ).toMatchObject({ employeeId: null, trackId: 1 });
   });
 
   it('matches nobody in an empty gallery', async () => {
     const { playClip } = await startRecognition({ gallery: buildGallery([]) });
 
-    expect(await playClip(holdScene(ALICE))).toMatchObject({
+    expect(await playClip(repeatScene(ALICE))).toMatchObject({
       employeeId: null,
     });
   });
@@ -55,7 +58,7 @@ describe('processFrame', () => {
   ])('reports %s instead of a match', async (hint, scene) => {
     const { playClip } = await startRecognition();
 
-    expect(await playClip(holdScene({ ...ALICE, ...scene }))).toMatchObject({
+    expect(await playClip(repeatScene({ ...ALICE, ...scene }))).toMatchObject({
       employeeId: null,
       hint,
     });
@@ -88,7 +91,7 @@ describe('processFrame', () => {
   it('starts a new track when the identity changes in place', async () => {
     const { playClip } = await recognizeAlice();
 
-    expect(await playClip(holdScene(BOB, 20))).toMatchObject({
+    expect(await playClip(repeatScene(BOB, 20))).toMatchObject({
       employeeId: 'bob',
       isLive: false,
       trackId: 2,
@@ -99,7 +102,7 @@ describe('processFrame', () => {
     const { analyzer, playClip } = await recognizeAlice();
     const computeEmbedding = jest.spyOn(analyzer, 'computeEmbedding');
 
-    await playClip(holdScene(ALICE, 30));
+    await playClip(repeatScene(ALICE, 30));
 
     expect(computeEmbedding).toHaveBeenCalledTimes(3);
   });

@@ -25,7 +25,7 @@ async function enterWrongPins(count) {
 
 it('reports the tries left after a failure', async () => {
   expect(await enterWrongPins(2)).toEqual({
-    remainingTryCount: 3,
+    remainingAttemptCount: 3,
     status: 'rejected',
   });
 });
@@ -47,7 +47,7 @@ it('resets the failure count on success', async () => {
   await enterWrongPins(4);
   await enterCorrectPin();
 
-  expect(await enterWrongPins(1)).toMatchObject({ remainingTryCount: 4 });
+  expect(await enterWrongPins(1)).toMatchObject({ remainingAttemptCount: 4 });
 });
 
 it('counts each subject separately', async () => {

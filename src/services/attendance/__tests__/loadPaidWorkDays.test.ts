@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { addDays } from '@/domain/time/dates';
 import { buildPayRules } from '@test/builders/attendance';
 import { createKiosk, seedEmployee, seedPunches } from '@test/builders/device';
-import { describeShifts } from '@test/builders/reports';
+import { buildShiftDescriptions } from '@test/builders/reports';
 
 import { loadPaidWorkDays } from '../loadPaidWorkDays';
 
@@ -36,7 +36,7 @@ async function createLoader(dayCount: number) {
   await seedPunches(
     services,
     id,
-    ...describeShifts('2026-12-28', dayCount, '08:00', '18:00'),
+    ...buildShiftDescriptions('2026-12-28', dayCount, '08:00', '18:00'),
   );
   return async (query: Partial<Parameters<typeof loadPaidWorkDays>[1]>) => {
     const daysByEmployee = await loadPaidWorkDays(services.database, {

@@ -8,7 +8,7 @@ import {
   storePunchVoid,
 } from '@/services/attendance/punchWrites';
 import { seedGrant } from '@test/builders/leave';
-import { describeShifts } from '@test/builders/reports';
+import { buildShiftDescriptions } from '@test/builders/reports';
 import { readCsvRows, sumColumn } from '@test/reports/readExports';
 import {
   createReportDevice,
@@ -189,7 +189,9 @@ describe('the Edits column', () => {
 
 describe('21 days of 7:20', () => {
   beforeEach(() =>
-    device.addPunches(...describeShifts('2027-01-01', 21, '09:00', '16:20')),
+    device.addPunches(
+      ...buildShiftDescriptions('2027-01-01', 21, '09:00', '16:20'),
+    ),
   );
 
   it('have one total of 154.00 h, on the last row', async () => {

@@ -7,7 +7,10 @@ import {
   storePunchVoid,
 } from '@/services/attendance/punchWrites';
 import { seedEmployee, seedPunches } from '@test/builders/device';
-import { describeShifts, PUNCH_SERIES_SQL } from '@test/builders/reports';
+import {
+  buildShiftDescriptions,
+  PUNCH_SERIES_SQL,
+} from '@test/builders/reports';
 import {
   readSheetTexts,
   readSheetValues,
@@ -114,7 +117,9 @@ describe('cells', () => {
 
 describe('21 days of 7:20', () => {
   beforeEach(() =>
-    device.addPunches(...describeShifts('2027-01-01', 21, '09:00', '16:20')),
+    device.addPunches(
+      ...buildShiftDescriptions('2027-01-01', 21, '09:00', '16:20'),
+    ),
   );
 
   it('have hours that sum to exactly 154', async () => {

@@ -1,7 +1,7 @@
 import { savePayRules } from '@/data/payRulesRepository';
 import { buildPayRules } from '@test/builders/attendance';
 import { seedGrant } from '@test/builders/leave';
-import { describeShifts } from '@test/builders/reports';
+import { buildShiftDescriptions } from '@test/builders/reports';
 import { createReportDevice, JANUARY } from '@test/reports/reportDevice';
 
 import { loadEmployeeReport } from '../loadEmployeeReports';
@@ -66,7 +66,7 @@ describe('leave', () => {
   it('never counts towards overtime', async () => {
     await device.addLeave('2027-01-04');
     await device.addPunches(
-      ...describeShifts('2027-01-05', 5, '09:00', '17:00'),
+      ...buildShiftDescriptions('2027-01-05', 5, '09:00', '17:00'),
     );
 
     expect((await loadJanuary()).figures).toMatchObject({

@@ -10,7 +10,7 @@ import {
   buildBlink,
   buildTurn,
   FRAME_INTERVAL_MS,
-  holdScene,
+  repeatScene,
 } from '@test/face/scenes';
 import { buildPunchRequest, listAllPunches } from '@test/punch/punches';
 import { seedEnrolledEmployee } from '@test/punch/seedFace';
@@ -51,7 +51,7 @@ beforeEach(async () => {
 });
 
 it('punches a recognised, live face without another frame', async () => {
-  await playClip([...holdScene(AMARA), ...buildBlink(AMARA)]);
+  await playClip([...repeatScene(AMARA), ...buildBlink(AMARA)]);
 
   await controller.startTap('in');
 
@@ -61,29 +61,33 @@ it('punches a recognised, live face without another frame', async () => {
 it('punches the first face that appears after a tap', async () => {
   await controller.startTap('in');
 
-  await playClip([{}, ...holdScene(AMARA), ...buildBlink(AMARA)]);
+  await playClip([{}, ...repeatScene(AMARA), ...buildBlink(AMARA)]);
 
   expect(await listPunchedIds()).toEqual(['amara']);
 });
 
 it.each([
-  ['a still photo', holdScene(AMARA_PHOTO, 30)],
+  ['a still photo', repeatScene(AMARA_PHOTO, 30)],
   ['a tilted photo', buildTurn(AMARA_PHOTO, 30)],
   [
     'a switch between two photos',
-    [...holdScene(AMARA), ...holdScene({ ...AMARA, yawDeg: 30 })],
+    [...repeatScene(AMARA), ...repeatScene({ ...AMARA, yawDeg: 30 })],
   ],
   [
     'a photo and then a colleague’s blink',
-    [...holdScene(AMARA_PHOTO), ...buildBlink(BEN), ...holdScene(AMARA_PHOTO)],
+    [
+      ...repeatScene(AMARA_PHOTO),
+      ...buildBlink(BEN),
+      ...repeatScene(AMARA_PHOTO),
+    ],
   ],
   [
     'a colleague who arrives after the tapper left',
-    [AMARA, {}, ...holdScene(BEN), ...buildBlink(BEN)],
+    [AMARA, {}, ...repeatScene(BEN), ...buildBlink(BEN)],
   ],
   [
     'a colleague who replaces the tapper between two frames',
-    [AMARA, ...holdScene(BEN), ...buildBlink(BEN)],
+    [AMARA, ...repeatScene(BEN), ...buildBlink(BEN)],
   ],
 ])('stores no punch for %s', async (_description, clip) => {
   await controller.startTap('in');
@@ -94,13 +98,13 @@ it.each([
 });
 
 describe('with Amara recognised and live', () => {
-  beforeEach(() => playClip([...holdScene(AMARA), ...buildBlink(AMARA)]));
+  beforeEach(() => playClip([...repeatScene(AMARA), ...buildBlink(AMARA)]));
 
   it('punches Ben when she has left before he taps', async () => {
     await playClip([{}]);
 
     await controller.startTap('in');
-    await playClip([...holdScene(BEN), ...buildBlink(BEN)]);
+    await playClip([...repeatScene(BEN), ...buildBlink(BEN)]);
 
     expect(await listPunchedIds()).toEqual(['ben']);
   });
@@ -145,7 +149,7 @@ describe('with Amara recognised and live', () => {
     controller.dismissResult();
     kiosk.clock.shiftWallClock(60_000);
 
-    await playClip(holdScene(AMARA_PHOTO));
+    await playClip(repeatScene(AMARA_PHOTO));
     await controller.startTap('out');
 
     expect(await listPunchedIds()).toEqual(['amara']);
