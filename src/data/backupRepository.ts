@@ -40,6 +40,24 @@ export async function deleteBackedUpRows(
   }
 }
 
+/** Drops the indexes of `punches` for `work`. Building them afterwards is several times faster than updating them for each row. */
+export async function runWithoutPunchIndexes<Result>(
+  transaction: SqlExecutor,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const indexes = await transaction.execute<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'punches'",
+  );
+  for (const { name } of indexes) {
+    await transaction.execute(`DROP INDEX ${name}`);
+  }
+  const result = await work();
+  for (const { sql } of indexes) {
+    await transaction.execute(sql);
+  }
+  return result;
+}
+
 export async function countBackedUpRows(
   executor: SqlExecutor,
 ): Promise<number> {

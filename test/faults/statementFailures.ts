@@ -4,13 +4,14 @@ import type { AppServices } from '@/services/appServices';
 import { createDatabase } from '@/data/database';
 import { createSqlJsConnection } from '@dev/database/sqlJsConnection';
 
-/** Returns the schema version and every row of every table. */
+/** Returns the schema, its version and every row of every table. */
 export function dumpDatabase(sqlite: SqlJsDatabase) {
   const selectValues = (sql: string) => sqlite.exec(sql)[0]?.values ?? [];
   const tables = selectValues(
     "SELECT name FROM sqlite_schema WHERE type = 'table'",
   ).flat();
   return Object.fromEntries([
+    ['schema', selectValues('SELECT sql FROM sqlite_schema ORDER BY name')],
     ['schemaVersion', selectValues('PRAGMA user_version')],
     ...tables.map((table) => [table, selectValues(`SELECT * FROM ${table}`)]),
   ]);

@@ -9,7 +9,10 @@ import type { UnlockedBackup } from './openBackup';
 import { Buffer } from 'buffer';
 
 import { insertAdminCredentials } from '@/data/adminCredentialsRepository';
-import { deleteBackedUpRows } from '@/data/backupRepository';
+import {
+  deleteBackedUpRows,
+  runWithoutPunchIndexes,
+} from '@/data/backupRepository';
 import { listEmployeesIncludingDeleted } from '@/data/employeeRepository';
 import { listPayRules } from '@/data/payRulesRepository';
 import { findSettings, updateSettings } from '@/data/settingsRepository';
@@ -58,6 +61,22 @@ function storeBatch(
     : insertRows<SqlRow>(transaction, table, records);
 }
 
+function replaceRecords(
+  services: BackupServices,
+  transaction: SqlExecutor,
+  backup: UnlockedBackup,
+  onProgress: ProgressListener,
+) {
+  return runWithoutPunchIndexes(transaction, async () => {
+    await deleteBackedUpRows(transaction);
+    return scanBackup(
+      backup,
+      (batch) => storeBatch(services, transaction, batch),
+      onProgress,
+    );
+  });
+}
+
 async function assertDeviceIsConfigured(transaction: SqlExecutor) {
   const settings = await findSettings(transaction);
   const payRules = await listPayRules(transaction);
@@ -96,10 +115,10 @@ export async function importBackup(
 ): Promise<void> {
   try {
     await services.database.runTransaction(async (transaction) => {
-      await deleteBackedUpRows(transaction);
-      const { exportedAt } = await scanBackup(
+      const { exportedAt } = await replaceRecords(
+        services,
+        transaction,
         backup,
-        (batch) => storeBatch(services, transaction, batch),
         (fraction) => onProgress?.(fraction * STORE_PROGRESS_FRACTION),
       );
       await assertDeviceIsConfigured(transaction);
