@@ -69,7 +69,7 @@ function readLayer(
 /**
  * Returns dlib's ResNet as a `.tflite` file: 150×150 RGB in 0..255 to 128 floats.
  * `filterType` applies to the residual blocks. The first convolution has only
- * three input channels, for which int8 kernels are slower.
+ * three input channels, for which int8 is hardly faster.
  */
 export function convertEmbeddingModel(
   filterType: 'float32' | 'int8',
