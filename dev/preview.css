@@ -68,6 +68,12 @@ textarea {
   place-items: center;
 }
 
+/* The scan frame is above the middle of the screen. */
+.card-view {
+  box-sizing: border-box;
+  padding-bottom: 16vh;
+}
+
 [data-scaled-text] {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;

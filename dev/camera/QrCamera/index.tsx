@@ -25,7 +25,7 @@ function SimulatedQrView({
     { frameIntervalMs: SCAN_INTERVAL_MS, onError },
   );
   return (
-    <div aria-hidden className="camera-view simulated-view">
+    <div aria-hidden className="camera-view simulated-view card-view">
       {qrText && <QrCode quietZone={16} size={160} value={qrText} />}
     </div>
   );
