@@ -45,7 +45,7 @@ export function bindTapToFace(
     return failTap(tap, 'face_lost', time);
   }
   if (isUnrecognised) {
-    return failTap(tap, 'not_recognised', time);
+    return failTap({ ...tap, trackId }, 'not_recognised', time);
   }
   if (employeeId !== null) {
     return {

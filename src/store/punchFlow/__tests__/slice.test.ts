@@ -160,6 +160,13 @@ describe('a tap', () => {
     expect(selectChosenType({ punchFlow: state })).toBe('out');
   });
 
+  it('passes its type on when its face was already unrecognised', () => {
+    showFace(UNMATCHED_FACE, 6000);
+    tapButton('out');
+
+    expect(selectChosenType({ punchFlow: state })).toBe('out');
+  });
+
   it('passes no type to the person after an unrecognised one', () => {
     showFace(UNMATCHED_FACE);
     tapButton('out');
