@@ -69,5 +69,6 @@ module.exports = {
     createNativeProject('android'),
     createNativeProject('ios'),
   ],
-  testTimeout: 60_000,
+  // On a cold cache, a file's first test also transforms the libraries that it loads.
+  testTimeout: 240_000,
 };

@@ -2,7 +2,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // The first render of a test file also transforms and loads React Native.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 120_000 });
 
 jest.mock(
   'react-native-safe-area-context',

@@ -130,7 +130,9 @@ test.describe('the recovery code', () => {
   }) => {
     await openRecoveryForm(device);
     await submitRecoveryCode(device, RECOVERY_CODE);
-    await expect(page.getByText('Choose a new admin PIN')).toBeVisible();
+    await expect(
+      page.getByText('Choose a new admin PIN', { exact: true }),
+    ).toBeVisible();
 
     await device.advanceTime(2 * MINUTE_MS);
 
@@ -151,6 +153,8 @@ test.describe('the recovery code', () => {
     await openRecoveryForm(device);
     await submitRecoveryCode(device, newCode);
 
-    await expect(page.getByText('Choose a new admin PIN')).toBeVisible();
+    await expect(
+      page.getByText('Choose a new admin PIN', { exact: true }),
+    ).toBeVisible();
   });
 });

@@ -128,7 +128,9 @@ test.describe('personal setup', () => {
     await device.pressButton('Forgot PIN?');
     await submitRecoveryCode(device, code);
 
-    await expect(page.getByText('Choose a new admin PIN')).toBeVisible();
+    await expect(
+      page.getByText('Choose a new admin PIN', { exact: true }),
+    ).toBeVisible();
   });
 
   test('retries a failed write with what was entered', async ({
