@@ -3,12 +3,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSettings } from '@/context/settings';
 import { useIdleTimeout } from '@/hooks/access/useIdleTimeout';
-import { useIsAppActive } from '@/hooks/app/useIsAppActive';
 import { useKeepAwake } from '@/hooks/app/useKeepAwake';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { lockAdminSession } from '@/store/adminSession';
 
 import { getSessionTimeoutMs } from '@/domain/access/sessionTimeout';
+import { useIsAppActive } from '@/platform/useIsAppActive';
 
 /** Ignores the mutations of earlier sessions: a system dialog that never reports its result stays pending. */
 function useIsMutationRunning(): boolean {

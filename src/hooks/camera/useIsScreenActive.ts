@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useIsAppActive } from '@/hooks/app/useIsAppActive';
+import { useIsAppActive } from '@/platform/useIsAppActive';
 
 /** Returns true while the enclosing screen is focused and the app is in the foreground. */
 export function useIsScreenActive(): boolean {

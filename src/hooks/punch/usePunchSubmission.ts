@@ -2,10 +2,11 @@ import type { PunchType } from '@/domain/attendance/types';
 
 import { useEffect } from 'react';
 
-import { useIsAppActive } from '@/hooks/app/useIsAppActive';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppSelector } from '@/store';
 import { selectResultStep } from '@/store/punchFlow/selectors';
+
+import { useIsAppActive } from '@/platform/useIsAppActive';
 
 import { usePunchController } from './usePunchController';
 

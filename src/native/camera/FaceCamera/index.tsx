@@ -1,8 +1,9 @@
 import type { FaceCameraProps } from '@/platform/camera';
 import type { CameraFrame } from '@/platform/cameraFrame';
 
+import { useIsAppActive } from '@/platform/useIsAppActive';
+
 import { CameraPreview } from '../CameraPreview';
-import { useIsForeground } from '../useIsForeground';
 import { MIRROR_MODE } from './frameReader';
 import { useFaceOutput } from './useFaceOutput';
 import { useFrameTimeout } from './useFrameTimeout';
@@ -13,7 +14,7 @@ export function FaceCamera({
   onError,
   onFrame,
 }: FaceCameraProps) {
-  const isRunning = useIsForeground() && isActive;
+  const isRunning = useIsAppActive() && isActive;
   const recordFrame = useFrameTimeout(isRunning, onError);
 
   async function handleFrame(frame: CameraFrame) {

@@ -1,7 +1,8 @@
 import type { QrCameraProps } from '@/platform/camera';
 
+import { useIsAppActive } from '@/platform/useIsAppActive';
+
 import { CameraPreview } from '../CameraPreview';
-import { useIsForeground } from '../useIsForeground';
 import { useQrOutput } from './useQrOutput';
 
 export function QrCamera({
@@ -10,7 +11,7 @@ export function QrCamera({
   onError,
   position,
 }: QrCameraProps) {
-  const isRunning = useIsForeground() && isActive;
+  const isRunning = useIsAppActive() && isActive;
   const output = useQrOutput({
     onError,
     onScan(text) {
