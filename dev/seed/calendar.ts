@@ -2,9 +2,10 @@ import type { Clock } from '@/platform/clock';
 import type { LocalInstant } from '@/services/clock/localNow';
 
 import { addDays, listDates, parseDate } from '@/domain/time/dates';
-import { resolveLocalTime } from '@/domain/time/localTime';
 import { HOUR_MS } from '@/domain/time/units';
 import { getLocalNow } from '@/services/clock/localNow';
+
+import { resolveLocalTime } from './resolveLocalTime';
 
 /** Leave is booked this far ahead. */
 const FUTURE_DAY_COUNT = 21;

@@ -1,6 +1,6 @@
 import type { Zone } from 'luxon';
 
-import { DateTime, Info } from 'luxon';
+import { Info } from 'luxon';
 
 import { formatEpochDay } from './dates';
 import { DAY_MIN, HOUR_MIN, HOUR_MS, MINUTE_MS } from './units';
@@ -42,16 +42,4 @@ export function parseTimeZone(timeZone: string): Zone {
 /** Returns the UTC offset of `timeZone` at `instant`. It calls `Intl`: keep it out of loops. */
 export function getUtcOffsetMin(instant: number, timeZone: string): number {
   return Math.round(parseTimeZone(timeZone).offset(instant));
-}
-
-/** Returns the instant and the UTC offset at which clocks in `timeZone` show `clockTime` on `date`. */
-export function resolveLocalTime(
-  date: string,
-  clockTime: string,
-  timeZone: string,
-): { rawTime: number; utcOffsetMin: number } {
-  const dateTime = DateTime.fromISO(`${date}T${clockTime}`, {
-    zone: parseTimeZone(timeZone),
-  });
-  return { rawTime: dateTime.toMillis(), utcOffsetMin: dateTime.offset };
 }

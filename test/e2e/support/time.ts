@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect } from '@playwright/test';
 
-import { resolveLocalTime } from '@/domain/time/localTime';
+import { resolveLocalTime } from '@dev/seed/resolveLocalTime';
 
 /** Its UTC offset is 0 in January. */
 export const TIME_ZONE = 'Europe/London';
