@@ -98,7 +98,6 @@ export function listPunchEntries(day: WorkDay): PunchEntry[] {
   }));
 }
 
-/** Returns the entry of a voided punch, which belongs to no work day. */
 /** Returns true when the voided `punch` most likely closed, repeated or continued `session`. */
 function isNearSession(
   { expiryTime, inPunch, outPunch }: Session,

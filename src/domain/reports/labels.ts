@@ -1,6 +1,7 @@
 import type { PunchEvent, WorkDay } from '@/domain/attendance/types';
 import type { ReportFigures } from './figures';
 
+import { formatSpan } from '@/domain/attendance/formatSpan';
 import { PUNCH_TYPE_LABELS } from '@/domain/attendance/labels';
 import { getEpochDay } from '@/domain/time/dates';
 import { formatClockTime } from '@/domain/time/format';
@@ -38,11 +39,9 @@ export function describeRoundedSpan(day: WorkDay): string | null {
   if (day.roundedIn === null || day.roundedOut === null) {
     return null;
   }
-  const inTime = formatClockTime(day.roundedIn, day.inOffsetMin);
-  const outTime = formatClockTime(day.roundedOut, day.outOffsetMin);
   const outDay = describeOutDay(day);
   return joinDetails([
-    `${inTime}–${outTime}`,
+    formatSpan(day, day.roundedIn, day.roundedOut),
     outDay !== null && outDay.toLowerCase(),
     day.breakMin > 0 && `${day.breakMin} min break`,
   ]);

@@ -58,6 +58,11 @@ export function formatDateRange({ endDate, startDate }: DateRange): string {
 export function formatClockTime(instant: number, utcOffsetMin: number): string {
   const minuteOfDay =
     (getLocalMinute(instant, utcOffsetMin) + DAY_MIN) % DAY_MIN;
+  return formatMinuteOfDay(minuteOfDay);
+}
+
+/** Returns `07:20` for 440. */
+export function formatMinuteOfDay(minuteOfDay: number): string {
   return formatDuration(minuteOfDay).padStart(5, '0');
 }
 

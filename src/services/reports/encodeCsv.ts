@@ -4,7 +4,7 @@ import { Buffer } from 'buffer';
 import Papa from 'papaparse';
 
 import { formatEpochDay } from '@/domain/time/dates';
-import { formatDuration } from '@/domain/time/format';
+import { formatDuration, formatMinuteOfDay } from '@/domain/time/format';
 import { HOUR_MIN } from '@/domain/time/units';
 
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -25,7 +25,7 @@ const NUMBER_FORMATTERS: Record<NumberFormat, (value: number) => string> = {
   dateTime: (localTime) => new Date(localTime).toISOString().slice(0, 19),
   duration: formatDuration,
   hours: formatDecimalHours,
-  time: (minuteOfDay) => formatDuration(minuteOfDay).padStart(5, '0'),
+  time: formatMinuteOfDay,
 };
 
 function formatCell<Row>(column: ExportColumn<Row>, row: Row): string | null {

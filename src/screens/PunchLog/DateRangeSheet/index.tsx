@@ -11,6 +11,7 @@ import {
   addDays,
   addMonths,
   ALL_DATES,
+  getDayRange,
   getMonthRange,
 } from '@/domain/time/dates';
 
@@ -27,8 +28,8 @@ function listPresets(today: string): (DateRange & { title: string })[] {
   const yesterday = addDays(today, -1);
   return [
     { ...ALL_DATES, title: 'All dates' },
-    { endDate: today, startDate: today, title: 'Today' },
-    { endDate: yesterday, startDate: yesterday, title: 'Yesterday' },
+    { ...getDayRange(today), title: 'Today' },
+    { ...getDayRange(yesterday), title: 'Yesterday' },
     { endDate: today, startDate: addDays(today, -6), title: 'Last 7 days' },
     { ...getMonthRange(today), title: 'This month' },
     { ...getMonthRange(addMonths(today, -1)), title: 'Last month' },
@@ -92,9 +93,7 @@ export function DateRangeSheet({
       {isCustom ? (
         <CustomRangeFields
           onSelect={onSelect}
-          range={
-            hasDateLimit(range) ? range : { endDate: today, startDate: today }
-          }
+          range={hasDateLimit(range) ? range : getDayRange(today)}
         />
       ) : (
         <ListCard>

@@ -10,16 +10,9 @@ import { ListCard, ListRow } from '@/components/molecules';
 
 import { computeGapMin } from '@/domain/attendance/computeWorkSpan';
 import { formatPunchTime } from '@/domain/attendance/formatPunchTime';
-import {
-  formatClockTime,
-  formatDate,
-  formatDurationWithUnits,
-} from '@/domain/time/format';
+import { formatSpan } from '@/domain/attendance/formatSpan';
+import { formatDate, formatDurationWithUnits } from '@/domain/time/format';
 import { getLocalDate } from '@/domain/time/localTime';
-
-function formatSpan(day: WorkDay, inTime: number, outTime: number): string {
-  return `${formatClockTime(inTime, day.inOffsetMin)}–${formatClockTime(outTime, day.outOffsetMin)}`;
-}
 
 function describeEndDate(
   { date, outOffsetMin }: WorkDay,

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card, LiveText, Typography } from '@/components/atoms';
 
-import { formatClockTime, formatDurationWithUnits } from '@/domain/time/format';
+import { formatSpan } from '@/domain/attendance/formatSpan';
+import { formatDurationWithUnits } from '@/domain/time/format';
 
 interface ResultCardProps {
   caption: string;
@@ -13,19 +14,13 @@ interface ResultCardProps {
   span: WorkSpan;
 }
 
-function describeSpan({
-  inOffsetMin,
-  outOffsetMin,
-  roundedIn,
-  roundedOut,
-  workedMin,
-}: WorkSpan): string {
+function describeSpan(span: WorkSpan): string {
+  const { roundedIn, roundedOut, workedMin } = span;
+
   if (roundedIn === null || roundedOut === null) {
     return 'No worked time yet';
   }
-  const inText = formatClockTime(roundedIn, inOffsetMin);
-  const outText = formatClockTime(roundedOut, outOffsetMin);
-  return `${inText}–${outText} · ${formatDurationWithUnits(workedMin)} worked`;
+  return `${formatSpan(span, roundedIn, roundedOut)} · ${formatDurationWithUnits(workedMin)} worked`;
 }
 
 /** Shows what a work day will count as once a correction is saved. */
